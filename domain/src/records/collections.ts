@@ -1,0 +1,18 @@
+import type * as z from "zod";
+import { vesselSchema } from "../fleet/vessel";
+import { voyageSchema } from "../voyages/voyage";
+
+/**
+ * Every private collection, under the name of its route: `/api/<name>/:id`. The store, the sync
+ * path and the server's routes all read this table, so a new collection is a line here.
+ * `parents` maps a field to the collection whose id it holds; a child is sent after its parents.
+ */
+export const COLLECTIONS = {
+  vessels: { noun: "vessel", schema: vesselSchema, parents: {} },
+
+  voyages: { noun: "voyage", schema: voyageSchema, parents: { vesselId: "vessels" } },
+} as const;
+
+export type Collection = keyof typeof COLLECTIONS;
+
+export type RecordOf<Name extends Collection> = z.output<(typeof COLLECTIONS)[Name]["schema"]>;
