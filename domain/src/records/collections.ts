@@ -1,5 +1,7 @@
 import type * as z from "zod";
+import { agentSchema } from "../agents/agent";
 import { vesselSchema } from "../fleet/vessel";
+import { likedOrderSchema, likedPortSchema } from "../ports/likes";
 import { voyageSchema } from "../voyages/voyage";
 
 /**
@@ -8,6 +10,10 @@ import { voyageSchema } from "../voyages/voyage";
  * `parents` maps a field to the collection whose id it holds; a child is sent after its parents.
  */
 export const COLLECTIONS = {
+  agents: { noun: "agent", schema: agentSchema, parents: {} },
+  "liked-ports": { noun: "liked port", schema: likedPortSchema, parents: {} },
+  "liked-order": { noun: "order of liked ports", schema: likedOrderSchema, parents: {} },
+
   vessels: { noun: "vessel", schema: vesselSchema, parents: {} },
 
   voyages: { noun: "voyage", schema: voyageSchema, parents: { vesselId: "vessels" } },
