@@ -1,0 +1,11 @@
+/**
+ * One adapter a tool. Each hands a case's input to the code that the screens call, and renames and
+ * rounds the result for print. None computes anything.
+ */
+export const ADAPTERS: Record<string, ((input: never) => unknown) | undefined> = {
+  // Calculators
+
+  // Laytime
+
+  // Reading a fleet
+};
