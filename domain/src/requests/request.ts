@@ -1,0 +1,103 @@
+import * as z from "zod";
+import { REGIONS } from "../ports/regions";
+import {
+  amount,
+  blankable,
+  plainDate,
+  recordId,
+  refuse,
+  requiredText,
+  text,
+} from "../records/fields";
+import { contactLink } from "./contact";
+
+export const REQUEST_TYPES = ["sparePart", "service"] as const;
+export const REQUEST_STATUSES = ["open", "fulfilled", "closed"] as const;
+export const CONTACT_METHODS = ["inApp", "email", "phone"] as const;
+export const SERVICE_LOCATIONS = ["alongside", "atAnchor", "underWay"] as const;
+
+export const MAX_TITLE = 80;
+export const MAX_DESCRIPTION = 2000;
+
+export type RequestType = (typeof REQUEST_TYPES)[number];
+export type RequestStatus = (typeof REQUEST_STATUSES)[number];
+
+/** The port's wall clock, as `2027-03-04T18:30`. */
+const portTime = z
+  .string({ error: "Enter a date and time." })
+  .refine(
+    (value) =>
+      /^.{10}T([01]\d|2[0-3]):[0-5]\d$/.test(value) &&
+      plainDate.safeParse(value.slice(0, 10)).success,
+    { error: "Enter a date and time." },
+  );
+
+/**
+ * What an author writes. Unlike a private record it drops fields that it does not know, since
+ * everyone would receive them unchecked; an edit leaves the fields that it does not name as they are.
+ */
+const requestFields = z.object({
+  id: recordId,
+  type: z.enum(REQUEST_TYPES, { error: "Choose spare part or service." }),
+  title: requiredText(MAX_TITLE, "Say what you need."),
+  description: text(MAX_DESCRIPTION).default(""),
+  region: z.enum(REGIONS, { error: "Choose a port or a region." }),
+  portId: blankable(recordId),
+  neededBy: blankable(plainDate),
+  status: z.enum(REQUEST_STATUSES, { error: "Choose open, fulfilled or closed." }).default("open"),
+  contactMethod: z.enum(CONTACT_METHODS, { error: "Choose how to be contacted." }).default("inApp"),
+  contactValue: blankable(text(254)),
+  urgent: z.boolean().default(false),
+  maker: blankable(text(80)),
+  model: blankable(text(80)),
+  serial: blankable(text(80)),
+  partNumber: blankable(text(80)),
+  impaCode: blankable(text(20)),
+  quantity: blankable(amount),
+  unit: blankable(text(20)),
+  serviceLocation: blankable(z.enum(SERVICE_LOCATIONS)),
+  eta: blankable(portTime),
+  etd: blankable(portTime),
+  vesselId: blankable(recordId),
+  vesselName: blankable(text(80)),
+  vesselImo: blankable(text(7)),
+  vesselPublished: z.boolean().default(false),
+});
+
+export const requestSchema = requestFields.superRefine((request, context) => {
+  if (request.contactMethod !== "inApp" && !contactLink(request)) {
+    const message =
+      request.contactMethod === "email"
+        ? "Enter an e-mail address, such as name@company.com."
+        : "Enter a phone number with its country code, such as +65 6123 4567.";
+    refuse(context, ["contactValue"], "BAD_CONTACT", message);
+  }
+  if (request.eta && request.etd && request.etd < request.eta) {
+    refuse(context, ["etd"], "ETD_BEFORE_ETA", "The ship cannot leave before she arrives.");
+  }
+});
+
+export type RequestPost = z.output<typeof requestSchema>;
+
+const POST_FIELDS = requestFields.keyof().options;
+
+/** The author's own fields of a request, without what the server added. */
+export function postOf(request: RequestPost): RequestPost {
+  return Object.fromEntries(POST_FIELDS.map((field) => [field, request[field]])) as RequestPost;
+}
+
+export function isSamePost(a: RequestPost, b: RequestPost): boolean {
+  return POST_FIELDS.every((field) => a[field] === b[field]);
+}
+
+/** What members other than the author may know of a request. */
+export function publicView<Request extends RequestPost>(request: Request): Request {
+  const showsContact = request.status === "open" && request.contactMethod !== "inApp";
+  return {
+    ...request,
+    contactValue: showsContact ? request.contactValue : null,
+    vesselId: null,
+    vesselName: request.vesselPublished ? request.vesselName : null,
+    vesselImo: request.vesselPublished ? request.vesselImo : null,
+  };
+}
