@@ -1,33 +1,18 @@
 import * as z from "zod";
-import {
-  amount,
-  blankable,
-  openObject,
-  recordId,
-  requiredText,
-  speed,
-  text,
-} from "../records/fields";
+import { blankable, openObject, recordId, requiredText, speed } from "../records/fields";
+import { checkConstants, figureFields } from "./figures";
+import { imoNumber } from "./imo";
 
+/** A vessel needs only a name and two speeds; each calculator names what it still lacks. */
 export const vesselSchema = openObject({
   id: recordId,
   name: requiredText(80, "Enter the vessel's name."),
-  imo: blankable(text(7)),
-  dwt: blankable(amount),
-  grainCbm: blankable(amount),
-  baleCbm: blankable(amount),
-  constantsT: blankable(amount),
-  summerDraftM: blankable(amount),
-  loaM: blankable(amount),
+  imo: blankable(imoNumber),
+  ...figureFields,
   ladenKts: speed,
   ballastKts: speed,
-  ifoSeaLadenTpd: blankable(amount),
-  ifoSeaBallastTpd: blankable(amount),
-  mgoSeaTpd: blankable(amount),
-  ifoPortTpd: blankable(amount),
-  mgoPortTpd: blankable(amount),
   /** Deleting a vessel is soft, so that saved work still opens and she can be restored. */
   deletedAt: blankable(z.iso.datetime({ offset: true })),
-});
+}).superRefine(checkConstants);
 
 export type Vessel = z.output<typeof vesselSchema>;

@@ -1,6 +1,9 @@
 import type * as z from "zod";
 import { agentSchema } from "../agents/agent";
+import { bunkerPlanSchema } from "../bunkers/plan";
+import { estimateSchema } from "../estimates/estimate";
 import { vesselSchema } from "../fleet/vessel";
+import { stowageCheckSchema } from "../stowage/check";
 import { likedOrderSchema, likedPortSchema } from "../ports/likes";
 import { voyageSchema } from "../voyages/voyage";
 
@@ -15,6 +18,17 @@ export const COLLECTIONS = {
   "liked-order": { noun: "order of liked ports", schema: likedOrderSchema, parents: {} },
 
   vessels: { noun: "vessel", schema: vesselSchema, parents: {} },
+  estimates: { noun: "estimate", schema: estimateSchema, parents: { vesselId: "vessels" } },
+  "bunker-plans": {
+    noun: "bunker plan",
+    schema: bunkerPlanSchema,
+    parents: { vesselId: "vessels" },
+  },
+  "stowage-checks": {
+    noun: "stowage check",
+    schema: stowageCheckSchema,
+    parents: { vesselId: "vessels" },
+  },
 
   voyages: { noun: "voyage", schema: voyageSchema, parents: { vesselId: "vessels" } },
 } as const;

@@ -1,0 +1,27 @@
+import * as z from "zod";
+import { amount, openObject, text } from "../records/fields";
+import { CONDITIONS } from "./fuel";
+
+/** A run of the route that lies wholly inside or wholly outside an ECA. */
+const stretchSchema = openObject({
+  condition: z.enum(CONDITIONS),
+  nm: amount,
+  eca: z.boolean(),
+});
+
+/** A port placed against the route: how far along its nearest point lies, and how far off it. */
+const candidateSchema = openObject({
+  portId: text(64),
+  alongNm: amount,
+  offRouteNm: amount,
+});
+
+/** The route as the plan froze it, so that a saved plan keeps its answer. */
+export const bunkerRouteSchema = openObject({
+  stretches: z.array(stretchSchema).max(500),
+  candidates: z.array(candidateSchema).max(5000).default([]),
+});
+
+export type BunkerRoute = z.output<typeof bunkerRouteSchema>;
+export type Stretch = BunkerRoute["stretches"][number];
+export type Candidate = BunkerRoute["candidates"][number];
