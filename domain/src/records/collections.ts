@@ -5,6 +5,7 @@ import { estimateSchema } from "../estimates/estimate";
 import { vesselSchema } from "../fleet/vessel";
 import { stowageCheckSchema } from "../stowage/check";
 import { likedOrderSchema, likedPortSchema } from "../ports/likes";
+import { laytimeSchema } from "../laytime/laytime";
 import { voyageSchema } from "../voyages/voyage";
 
 /**
@@ -30,7 +31,16 @@ export const COLLECTIONS = {
     parents: { vesselId: "vessels" },
   },
 
-  voyages: { noun: "voyage", schema: voyageSchema, parents: { vesselId: "vessels" } },
+  voyages: {
+    noun: "voyage",
+    schema: voyageSchema,
+    parents: { vesselId: "vessels", estimateId: "estimates" },
+  },
+  laytime: {
+    noun: "laytime calculation",
+    schema: laytimeSchema,
+    parents: { vesselId: "vessels", voyageId: "voyages" },
+  },
 } as const;
 
 export type Collection = keyof typeof COLLECTIONS;
