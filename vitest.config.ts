@@ -9,7 +9,11 @@ export default defineConfig({
     hookTimeout: 60_000,
     projects: ["domain", "server", "client"].map((name) => ({
       extends: true,
-      test: { name, include: [`${name}/tests/**/*.test.ts`] },
+      test: {
+        name,
+        include: [`${name}/tests/**/*.test.ts`],
+        globalSetup: name === "server" ? "server/tests/support/global-setup.ts" : [],
+      },
     })),
   },
 });

@@ -1,0 +1,12 @@
+import type { Database } from "../database/tables";
+
+/** The id of the member whom an operator names by sign-in address or by id. */
+export async function findMemberId(db: Database, addressOrId: string): Promise<string> {
+  const member = await db
+    .selectFrom("members")
+    .select("id")
+    .where("id", "=", addressOrId)
+    .executeTakeFirst();
+  if (!member) throw new Error(`No member has the address or id ${addressOrId}.`);
+  return member.id;
+}

@@ -1,0 +1,11 @@
+import type { AddCommands } from "./context";
+import { serveCommand } from "./serve";
+
+export const COMMANDS: AddCommands[] = [
+  // The install
+  serveCommand,
+
+  // The board
+
+  // Ports
+];

@@ -1,0 +1,19 @@
+import type { Command } from "commander";
+import { Server } from "socket.io";
+import type { Context } from "../context";
+import { openDatabase } from "../database/open";
+import { readSettings } from "../settings";
+
+/** Adds a feature's commands to the operator's program. They are listed in commands.ts. */
+export type AddCommands = (program: Command) => void;
+
+/** Opens the install for one command. An error thrown by `work` is printed, and the exit code is 1. */
+export async function withContext(work: (context: Context) => Promise<void>): Promise<void> {
+  const settings = readSettings(process.env);
+  const db = await openDatabase(settings);
+  try {
+    await work({ db, settings, clock: Date.now, io: new Server() });
+  } finally {
+    await db.destroy();
+  }
+}

@@ -1,0 +1,18 @@
+import type { Migration } from "kysely";
+import { accountsMigration } from "../accounts/tables";
+import { coreMigration } from "./core-tables";
+
+/** Raised by each release that adds a migration. An older build refuses a newer database. */
+export const STORED_FORMAT = 1;
+
+/** They run in the order of their names. One that has been released is never changed. */
+export const MIGRATIONS: Record<string, Migration> = {
+  "001-core": coreMigration,
+  "002-accounts": accountsMigration,
+
+  // Private records: 010
+
+  // The board: 020
+
+  // Ports: 030
+};

@@ -1,0 +1,62 @@
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  FastifyTypeProvider,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from "fastify";
+import type * as z from "zod";
+import type { Authenticate } from "../accounts/authenticate";
+import type { Caller } from "../accounts/standing";
+import type { Context, Feature } from "../context";
+import { invalid } from "./refused";
+
+declare module "fastify" {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges the caller's fields in
+  interface FastifyRequest extends Caller {}
+  interface FastifySchema {
+    summary?: string;
+  }
+}
+
+interface ZodTypes extends FastifyTypeProvider {
+  validator: this["schema"] extends z.ZodType ? z.output<this["schema"]> : unknown;
+  serializer: unknown;
+}
+
+/**
+ * Fastify, where a route's `schema.params`, `querystring` and `body` are zod schemas.
+ * They validate and type the call, and the OpenAPI document is made from them.
+ */
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypes
+>;
+
+export async function serveApi(
+  api: Api,
+  context: Context,
+  features: Feature[],
+  authenticate: Authenticate,
+): Promise<void> {
+  api.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
+    const { data, error } = schema.safeParse(input);
+    return error ? { error: invalid(error) } : { value: data };
+  });
+
+  api.decorateRequest("memberId", "");
+  api.decorateRequest("signInId", "");
+  api.addHook("onRequest", async (request, reply) => {
+    reply.header("cache-control", "no-store");
+    const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? "")?.[1];
+    const { memberId, signInId } = await authenticate(token);
+    request.memberId = memberId;
+    request.signInId = signInId;
+  });
+
+  for (const feature of features) await feature.routes?.(api, context);
+}
