@@ -1,9 +1,7 @@
+import type { Position } from "./position";
 import type { Region } from "./regions";
 
-export interface Position {
-  lat: number;
-  lon: number;
-}
+export type { Position };
 
 /** What and where a port is. The bundled catalogue holds this and no more. */
 export interface PortPlace extends Position {

@@ -1,0 +1,98 @@
+import { foldName } from "./names";
+import type { PortPlace } from "./port";
+
+/** A port's words, joined so that each kind of match is one `includes`. */
+interface Entry<Place> {
+  port: Place;
+  /** The name, without spaces. */
+  name: string;
+  /** "|nlrtm|": its ids. */
+  codes: string;
+  /** "|name|alias|": each without spaces. */
+  names: string;
+  /** " each word of every name". */
+  words: string;
+  country: string;
+}
+
+export interface PortIndex<Place> {
+  /** Every port, by name. */
+  all: Place[];
+  /** The ports that match, best first. A blank query matches all. */
+  search(query: string): Place[];
+}
+
+/** Words that people add to a name or leave off, as in "Port of Santos". */
+const FILLER = /^(port|porto|puerto|of|de|the|harbou?r|terminal|anchorage)$/;
+const RANKS = 8;
+
+const joined = (words: string): string => words.replace(/ /g, "");
+
+function entryOf<Place extends PortPlace>(port: Place, country: string): Entry<Place> {
+  const names = [port.name, ...port.aliases].map(foldName);
+  for (const name of names.filter((each) => /\b(saint|st) /.test(each))) {
+    names.push(name.replace(/\bsaint /, "st "), name.replace(/\bst /, "saint "));
+  }
+  return {
+    port,
+    name: joined(names[0]!),
+    codes: `|${[port.id, ...port.formerIds].join("|").toLowerCase().replace(/-/g, "")}|`,
+    names: `|${joined(names.join("|"))}|`,
+    words: ` ${names.join(" ")}`,
+    country,
+  };
+}
+
+/** How well an entry answers a query: 0 is best, -1 is no match. */
+function ranker(query: string): (entry: Entry<unknown>) => number {
+  const text = joined(query);
+  const whole = `|${text}|`;
+  const start = `|${text}`;
+  const wordStart = ` ${query}`;
+  const terms = query
+    .split(" ")
+    .filter((word) => !FILLER.test(word))
+    .map((word) => ` ${word}`);
+
+  return (entry) => {
+    if (entry.codes.includes(whole)) return 0;
+    if (entry.names.includes(text)) {
+      if (entry.name === text) return 1;
+      if (entry.names.includes(whole)) return 2;
+      if (entry.name.startsWith(text)) return 3;
+      return entry.names.includes(start) || entry.words.includes(wordStart) ? 4 : 6;
+    }
+    if (text.length > 1 && entry.codes.includes(start)) return 5;
+    for (let index = 0; index < terms.length; index++) {
+      const term = terms[index]!;
+      if (!entry.words.includes(term) && !entry.country.includes(term)) return -1;
+    }
+    return terms.length > 0 ? 7 : -1;
+  };
+}
+
+/** Search by name, alias, code or country, ignoring case, accents and punctuation. */
+export function indexPorts<Place extends PortPlace>(ports: readonly Place[]): PortIndex<Place> {
+  const countries = new Map<string, string>();
+  const entries = ports.map((port) => {
+    if (!countries.has(port.country)) countries.set(port.country, ` ${foldName(port.country)}`);
+    return entryOf(port, countries.get(port.country)!);
+  });
+  entries.sort((a, b) => (a.name < b.name ? -1 : a.name > b.name ? 1 : 0));
+  const all = entries.map((entry) => entry.port);
+
+  function search(query: string): Place[] {
+    const folded = foldName(query);
+    if (folded === "") return query.trim() === "" ? all : [];
+    const rankOf = ranker(folded);
+    const ranked = Array.from({ length: RANKS }, (): Place[] => []);
+    for (let index = 0; index < entries.length; index++) {
+      const entry = entries[index]!;
+      const rank = rankOf(entry);
+      if (rank >= 0) ranked[rank]!.push(entry.port);
+    }
+    return ([] as Place[]).concat(...ranked);
+  }
+
+  return { all, search };
+}
