@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { blankable, openObject } from "../records/fields";
+import { wallClockOf } from "../time/wallClock";
 
 /**
  * What the engine gives and a final calculation freezes. Moments are instants, and the offsets
@@ -74,3 +75,10 @@ export type SheetRow = z.output<typeof rowSchema>;
 export type TimeSheet = z.output<typeof sheetSchema>;
 export type CallResult = z.output<typeof callResultSchema>;
 export type LaytimeResult = z.output<typeof laytimeResultSchema>;
+
+/** The port's wall-clock time at an instant of a call, by the offsets that its sheet holds. */
+export function portTime(sheet: TimeSheet, instant: number): string {
+  let offset = sheet.offset;
+  for (const change of sheet.clockChanges) if (change.at <= instant) offset = change.after;
+  return wallClockOf(instant + offset);
+}

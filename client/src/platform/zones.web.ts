@@ -1,0 +1,2 @@
+// Browsers resolve named zones themselves.
+export {};
