@@ -1,4 +1,7 @@
 import { laytimeCase } from "./tools/laytime";
+import { bunkerCase } from "./tools/bunker";
+import { estimateCase } from "./tools/estimate";
+import { stowageCase } from "./tools/stowage";
 
 /**
  * One adapter a tool. Each hands a case's input to the code that the screens call, and renames and
@@ -6,6 +9,9 @@ import { laytimeCase } from "./tools/laytime";
  */
 export const ADAPTERS: Record<string, ((input: never) => unknown) | undefined> = {
   // Calculators
+  estimate: estimateCase,
+  bunker: bunkerCase,
+  stowage: stowageCase,
 
   // Laytime
   laytime: laytimeCase,

@@ -1,0 +1,29 @@
+import type { Condition } from "../bunkers/fuel";
+import { exact } from "../numbers/exact";
+import type { Estimate } from "./estimate";
+import { ecaMilesByLeg, type VoyageTerms } from "./result";
+
+/** A route as Distance hands it to the Estimator. */
+export interface MeasuredLeg {
+  condition: Condition;
+  nm: number;
+  ecaNm: number;
+  /** Such as "Santos to Qingdao". */
+  label: string;
+  /** Such as "Suez Canal". */
+  canals: string[];
+}
+
+/** The fields that change when one leg is replaced. The other leg keeps its miles and ECA miles. */
+export function replaceLeg(terms: VoyageTerms, leg: MeasuredLeg): Partial<Estimate> {
+  const other = leg.condition === "laden" ? "ballast" : "laden";
+  const otherNm = (other === "laden" ? terms.ladenNm : terms.ballastNm) ?? 0;
+  const otherEcaNm = Math.min(Math.max(ecaMilesByLeg(terms)[other].round(2) ?? 0, 0), otherNm);
+  const legEcaNm = Math.min(leg.ecaNm, leg.nm);
+  const ecaNm = exact(otherEcaNm).plus(exact(legEcaNm)).round(6) ?? 0;
+  const route = { label: leg.label, canals: leg.canals };
+
+  return leg.condition === "laden"
+    ? { ladenNm: leg.nm, ladenRoute: route, ecaNm, ecaBallastNm: ecaNm > 0 ? otherEcaNm : null }
+    : { ballastNm: leg.nm, ballastRoute: route, ecaNm, ecaBallastNm: ecaNm > 0 ? legEcaNm : null };
+}
