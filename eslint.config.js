@@ -10,6 +10,7 @@ const CLIENT_LAYERS = [
   "session",
   "sync",
   "forms",
+  "account",
   "ports",
   "agents",
   "fleet",
