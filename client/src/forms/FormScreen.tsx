@@ -1,0 +1,126 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useCallback, useRef, type PropsWithChildren } from "react";
+import { FormProvider } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/ui/Button";
+import { confirm } from "@/ui/dialog";
+import { EmptyState } from "@/ui/EmptyState";
+import { SubmitContext } from "@/ui/inputs/FieldFrame";
+import { Notice } from "@/ui/Notice";
+import { Screen, type ScreenProps } from "@/ui/Screen";
+import { UnfoldContext } from "@/ui/Section";
+import { Sheet } from "@/ui/Sheet";
+import type { Editor } from "./useEditor";
+
+interface FormProps<Value> {
+  editor: Editor<Value> & { missing?: boolean };
+  /** Null for a form that cannot be saved just now, such as a final statement. */
+  saveLabel?: string | null;
+}
+
+/** Asks before changes are dropped, and says whether the form may close. */
+async function mayLeave<Value>(editor: Editor<Value>): Promise<boolean> {
+  if (!editor.isDirtyNow()) return true;
+  const discard = await confirm({
+    title: "Discard your changes?",
+    message: "They have not been saved.",
+    confirmLabel: "Discard",
+    cancelLabel: "Keep editing",
+    destructive: true,
+  });
+  if (discard) editor.revert();
+  return discard;
+}
+
+function SaveButton<Value>({ editor, saveLabel = "Save" }: FormProps<Value>) {
+  if (saveLabel === null || editor.missing) return null;
+  return (
+    <Button small kind="primary" label={saveLabel} busy={editor.saving} onPress={editor.save} />
+  );
+}
+
+/** Connects the fields inside it to the editor, under any word on a failed save or restored typing. */
+export function FormScope<Value>({ editor, children }: PropsWithChildren<FormProps<Value>>) {
+  const latest = useRef(editor);
+  latest.current = editor;
+  const submit = useCallback(() => void latest.current.save(), []);
+  if (editor.missing)
+    return (
+      <EmptyState message="This record is not on this device. It was deleted, or has yet to sync." />
+    );
+  return (
+    <FormProvider {...editor.form}>
+      {(editor.failure ?? editor.restored) && (
+        <View style={styles.notice}>
+          {editor.failure ? (
+            <Notice status="danger">Not saved. {editor.failure}</Notice>
+          ) : (
+            <Notice action={{ label: "Discard them", onPress: editor.revert }}>
+              Your unsaved changes were kept.
+            </Notice>
+          )}
+        </View>
+      )}
+      <SubmitContext value={submit}>
+        <UnfoldContext value={editor.refusals}>{children}</UnfoldContext>
+      </SubmitContext>
+    </FormProvider>
+  );
+}
+
+/** A route that is a form: Save at the right, and a question before changes are left behind. */
+export function FormScreen<Value>({
+  editor,
+  saveLabel,
+  actions,
+  children,
+  ...screen
+}: PropsWithChildren<FormProps<Value> & ScreenProps>) {
+  const navigation = useNavigation();
+  usePreventRemove(editor.dirty, async ({ data }) => {
+    if (await mayLeave(editor)) navigation.dispatch(data.action);
+  });
+  return (
+    <Screen
+      {...screen}
+      actions={
+        <>
+          {actions}
+          <SaveButton {...{ editor, saveLabel }} />
+        </>
+      }
+    >
+      <FormScope editor={editor}>{children}</FormScope>
+    </Screen>
+  );
+}
+
+/** The same over the current screen, which keeps its own form. */
+export function FormSheet<Value>({
+  editor,
+  saveLabel,
+  title,
+  onClose,
+  children,
+}: PropsWithChildren<FormProps<Value> & { title: string; onClose: () => void }>) {
+  return (
+    <Sheet
+      title={title}
+      onClose={async () => (await mayLeave(editor)) && onClose()}
+      action={<SaveButton {...{ editor, saveLabel }} />}
+    >
+      <FormScope editor={editor}>{children}</FormScope>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    width: "100%",
+    maxWidth: 720,
+    alignSelf: "center",
+    paddingHorizontal: 16,
+    paddingTop: 8,
+  },
+});

@@ -1,0 +1,174 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
+import {
+  useForm,
+  type Control,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type Resolver,
+  type UseFormReturn,
+} from "react-hook-form";
+import type * as z from "zod";
+import { reasonOf } from "@/ui/dialog";
+import { draftSlot } from "./drafts";
+import { listErrors, sameTyping, type Typed } from "./typed";
+
+export type FormValues<Value> = Typed<Value> & FieldValues;
+
+export interface EditorOptions<Value, Base> {
+  schema: z.ZodType<Value, FieldValues>;
+  /** What is stored now. An unchanged form follows it; a changed one is left alone. */
+  initial: Partial<Typed<Value>>;
+  /** The version that `initial` is. A changed form keeps the one it opened with. */
+  base?: Base;
+  /** Names the slot that keeps unsaved typing. Null keeps none, as for a password. */
+  draftKey: string | null;
+  /** Stores the value, and gives the base for the next save. A rejection is shown on the form. */
+  onSave: (value: Value, base: Base | undefined) => Promise<Base | void>;
+  onSaved?: (value: Value) => void;
+}
+
+export interface Editor<Value> {
+  form: UseFormReturn<FormValues<Value>>;
+  control: Control<FormValues<Value>>;
+  dirty: boolean;
+  saving: boolean;
+  /** The form shows typing that was left unsaved last time. */
+  restored: boolean;
+  /** Why the last save did not happen. */
+  failure: string | null;
+  /** How many saves the schema has refused. */
+  refusals: number;
+  /** Validates and saves. Gives the value, or null when the form now shows why not. */
+  save: () => Promise<Value | null>;
+  /** Drops the changes and their draft. */
+  revert: () => void;
+  /** `dirty` as of this instant, for navigation that follows a save. */
+  isDirtyNow: () => boolean;
+}
+
+/** A form over one schema that never loses what was typed. */
+export function useEditor<Value, Base = never>(options: EditorOptions<Value, Base>): Editor<Value> {
+  type Values = FormValues<Value>;
+  const { schema, initial, base, draftKey } = options;
+  const form = useForm<Values>({
+    defaultValues: initial as DefaultValues<Values>,
+    resolver: zodResolver(schema) as unknown as Resolver<Values>,
+    mode: "onTouched",
+  });
+  const slot = useMemo(
+    () => (draftKey === null ? null : draftSlot<{ values: Values; base?: Base }>(draftKey)),
+    [draftKey],
+  );
+  const opened = useRef({
+    initial,
+    base,
+    stored: initial as unknown,
+    dirty: false,
+    saving: false,
+    errorPaths: [] as string[],
+  }).current;
+  const [dirty, setDirty] = useState(false);
+  const [saving, setSaving] = useState(false);
+  const [restored, setRestored] = useState(false);
+  const [failure, setFailure] = useState<string | null>(null);
+  const [refusals, setRefusals] = useState(0);
+
+  function noteChange(): void {
+    const values = form.getValues();
+    const changed = !sameTyping(values, opened.stored);
+    if (changed || opened.dirty) slot?.write(changed ? { values, base: opened.base } : null);
+    setDirty((opened.dirty = changed));
+    if (!changed) setRestored(false);
+  }
+
+  function revert(): void {
+    Object.assign(opened, { initial, base, stored: initial });
+    form.reset(initial as DefaultValues<Values>);
+    setFailure(null);
+    noteChange();
+  }
+
+  const onValues = useEffectEvent(() => {
+    noteChange();
+    // A rule that spans fields can be mended at a field other than the one that shows it.
+    if (opened.errorPaths.length > 0) void form.trigger(opened.errorPaths as Path<Values>[]);
+  });
+  useEffect(() => {
+    const values = form.watch(() => onValues());
+    const stopErrors = form.subscribe({
+      formState: { errors: true },
+      callback: ({ errors }) => {
+        const paths = listErrors(errors).map(({ path }) => path);
+        if (paths.length === 0 && opened.errorPaths.length > 0) setFailure(null);
+        opened.errorPaths = paths;
+      },
+    });
+    return () => {
+      values.unsubscribe();
+      stopErrors();
+    };
+  }, [form, opened]);
+
+  const restore = useEffectEvent((draft: { values: Values; base?: Base } | null) => {
+    if (!draft || opened.dirty) return;
+    if (sameTyping(draft.values, opened.stored)) return slot?.write(null);
+    opened.base = draft.base;
+    form.reset(draft.values, { keepDefaultValues: true });
+    noteChange();
+    setRestored(true);
+  });
+  useEffect(() => void slot?.read().then((draft) => restore(draft)), [slot]);
+
+  const follow = useEffectEvent(() => {
+    if (opened.dirty || opened.saving) return;
+    if (!sameTyping(initial, opened.initial)) revert();
+    else if (opened.stored === opened.initial) opened.base = base;
+  });
+  useEffect(() => follow(), [initial, base, dirty, saving]);
+
+  async function store(value: Value, typed: unknown): Promise<Value> {
+    opened.base = (await options.onSave(value, opened.base)) ?? undefined;
+    // Anything typed while the write was under way still counts as a change.
+    opened.stored = typed;
+    noteChange();
+    setRestored(false);
+    options.onSaved?.(value);
+    return value;
+  }
+
+  async function save(): Promise<Value | null> {
+    if (opened.saving) return null;
+    setSaving((opened.saving = true));
+    setFailure(null);
+    const typed: unknown = JSON.parse(JSON.stringify(form.getValues()));
+    let saved: Value | null = null;
+    try {
+      await form.handleSubmit(
+        async (value) => (saved = await store(value as Value, typed)),
+        (errors) => {
+          setFailure(listErrors(errors)[0]?.message ?? "Check the fields.");
+          setRefusals((count) => count + 1);
+        },
+      )();
+    } catch (error) {
+      setFailure(reasonOf(error));
+    }
+    setSaving((opened.saving = false));
+    return saved;
+  }
+
+  return {
+    form,
+    control: form.control,
+    dirty,
+    saving,
+    restored,
+    failure,
+    refusals,
+    save,
+    revert,
+    isDirtyNow: () => opened.dirty,
+  };
+}

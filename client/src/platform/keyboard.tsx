@@ -1,0 +1,23 @@
+import type { ComponentType, PropsWithChildren } from "react";
+import type { ScrollViewProps } from "react-native";
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardProvider,
+} from "react-native-keyboard-controller";
+
+export const KeyboardRoot: ComponentType<PropsWithChildren> = ({ children }) => (
+  <KeyboardProvider>{children}</KeyboardProvider>
+);
+
+/** Scrolls the field in use clear of the keyboard, with room for the error beneath it. */
+export const KeyboardScroll: ComponentType<ScrollViewProps> = (props) => (
+  <KeyboardAwareScrollView bottomOffset={56} {...props} />
+);
+
+/** Shrinks by the keyboard's height, for a screen whose input is pinned to its foot. */
+export const KeyboardShrink: ComponentType<PropsWithChildren> = ({ children }) => (
+  <KeyboardAvoidingView automaticOffset behavior="padding" style={{ flex: 1 }}>
+    {children}
+  </KeyboardAvoidingView>
+);

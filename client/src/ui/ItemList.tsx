@@ -1,0 +1,22 @@
+import type { Ref } from "react";
+import { FlatList, type FlatListProps } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+/** A long list that draws only the rows near the screen, a few at a time. */
+export function ItemList<Item>(props: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <FlatList
+      initialNumToRender={14}
+      maxToRenderPerBatch={6}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      {...props}
+      contentContainerStyle={[
+        { flexGrow: 1, marginTop: -1, paddingBottom: bottom + 16 },
+        props.contentContainerStyle,
+      ]}
+    />
+  );
+}

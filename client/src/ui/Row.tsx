@@ -1,0 +1,131 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { Icon, IconDisc, type Emblem } from "./Icon";
+import { Hairline } from "./Section";
+import { Text, type Tone } from "./Text";
+import { themed } from "./theme";
+
+interface RowProps {
+  title: string;
+  subtitle?: string;
+  emblem?: Emblem;
+  /** The figure at the right, with a small line under it. */
+  figure?: string;
+  figureNote?: string;
+  /** The colour of the figure, or of the title when there is none. */
+  tone?: Tone;
+  /** Marks inside the pressable part, such as a badge. */
+  mark?: ReactNode;
+  /** Controls of their own, before and after the pressable part, such as a tick box or a heart. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  chevron?: boolean;
+  selected?: boolean;
+  onPress?: () => void;
+}
+
+/** A row of a list or section. Children go under the subtitle. */
+export function Row(props: PropsWithChildren<RowProps>) {
+  const { title, subtitle, emblem, figure, figureNote, tone, selected, onPress } = props;
+  const styles = useStyles();
+  const content = (
+    <>
+      {emblem && <IconDisc {...emblem} />}
+      <View style={styles.words}>
+        <Text variant="rowTitle" tone={figure ? undefined : tone} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {props.children}
+      </View>
+      {props.mark}
+      {figure ? (
+        <View style={styles.figure}>
+          <Text variant="rowTitle" tone={tone}>
+            {figure}
+          </Text>
+          {figureNote ? <Text variant="secondary">{figureNote}</Text> : null}
+        </View>
+      ) : null}
+      {props.chevron && <Icon name="chevron-right" />}
+    </>
+  );
+  return (
+    <View style={[styles.row, selected && styles.selected]}>
+      <Hairline inset={emblem ? 60 : 16} />
+      {props.leading}
+      {onPress ? (
+        <Pressable
+          role="button"
+          onPress={() => onPress()}
+          style={({ pressed }) => [styles.body, pressed && styles.pressed]}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View style={styles.body}>{content}</View>
+      )}
+      {props.trailing}
+    </View>
+  );
+}
+
+interface ValueRowProps {
+  label: string;
+  value: string;
+  note?: string;
+  tone?: Tone;
+  /** For a total. */
+  strong?: boolean;
+}
+
+/** A fact or a line of a sum: label left, value right. */
+export function ValueRow({ label, value, note, tone, strong }: ValueRowProps) {
+  const styles = useStyles();
+  const variant = strong ? "rowTitle" : "field";
+  return (
+    <View role="group" aria-label={label} style={styles.valueRow}>
+      <Hairline />
+      <View style={styles.valueLine}>
+        <Text variant={variant} style={styles.shrinks}>
+          {label}
+        </Text>
+        <Text variant={variant} tone={tone} selectable style={styles.value}>
+          {value}
+        </Text>
+      </View>
+      {note ? <Text variant="secondary">{note}</Text> : null}
+    </View>
+  );
+}
+
+const useStyles = themed((theme) => ({
+  row: { flexDirection: "row", alignItems: "center" },
+  selected: { backgroundColor: theme.accentSoft },
+  body: {
+    flex: 1,
+    minHeight: 48,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: 16,
+    paddingVertical: 10,
+    gap: 12,
+  },
+  pressed: { backgroundColor: theme.fill },
+  words: { flex: 1, gap: 2 },
+  figure: { alignItems: "flex-end", gap: 2, maxWidth: "50%" },
+  valueRow: {
+    minHeight: 44,
+    justifyContent: "center",
+    paddingHorizontal: 16,
+    paddingVertical: 10,
+    gap: 2,
+  },
+  valueLine: { flexDirection: "row", flexWrap: "wrap", columnGap: 12 },
+  shrinks: { flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1, textAlign: "right" },
+}));

@@ -1,0 +1,35 @@
+import { Stack } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { EmptyState } from "./EmptyState";
+import { ListPaneContext, useIsDesk } from "./layout";
+import { stackOptions } from "./navigation";
+import { themed } from "./theme";
+
+/** A feature's `_layout`: at a desk its list stays beside whichever of its screens is open. */
+export function SplitStack({ list }: { list: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.split}>
+      {useIsDesk() && (
+        <View style={styles.list}>
+          <ListPaneContext value>{list}</ListPaneContext>
+        </View>
+      )}
+      <View style={styles.detail}>
+        <Stack screenOptions={stackOptions} />
+      </View>
+    </View>
+  );
+}
+
+/** That feature's `index`: the list on a phone, and at a desk a hint beside it. */
+export function SplitIndex({ list, hint }: { list: ReactNode; hint: string }) {
+  return useIsDesk() ? <EmptyState message={hint} /> : list;
+}
+
+const useStyles = themed((theme) => ({
+  split: { flex: 1, flexDirection: "row", backgroundColor: theme.page },
+  list: { width: 390, borderRightWidth: StyleSheet.hairlineWidth, borderColor: theme.separator },
+  detail: { flex: 1 },
+}));

@@ -1,0 +1,29 @@
+import { StyleSheet, Text as NativeText, type TextProps } from "react-native";
+import { useTheme, type Status } from "./theme";
+
+export type Tone = "text" | "textSecondary" | "onColour" | Status;
+
+interface Props extends TextProps {
+  variant?: keyof typeof variants;
+  tone?: Tone;
+}
+
+/** All of the app's text. `secondary` and `label` are grey unless a tone is given. */
+export function Text({ variant = "body", tone, style, ...rest }: Props) {
+  const theme = useTheme();
+  const usual = variant === "secondary" || variant === "label" ? "textSecondary" : "text";
+  return (
+    <NativeText {...rest} style={[variants[variant], { color: theme[tone ?? usual] }, style]} />
+  );
+}
+
+const variants = StyleSheet.create({
+  figure: { fontSize: 24, fontWeight: "700", fontVariant: ["tabular-nums"] },
+  title: { fontSize: 20, fontWeight: "700" },
+  button: { fontSize: 17, fontWeight: "600" },
+  rowTitle: { fontSize: 16, fontWeight: "600", fontVariant: ["tabular-nums"] },
+  field: { fontSize: 16, fontVariant: ["tabular-nums"] },
+  body: { fontSize: 15, lineHeight: 21, fontVariant: ["tabular-nums"] },
+  secondary: { fontSize: 13, lineHeight: 18, fontVariant: ["tabular-nums"] },
+  label: { fontSize: 13, fontWeight: "600" },
+});

@@ -1,0 +1,89 @@
+import { createContext, type PropsWithChildren, type ReactNode } from "react";
+import { View } from "react-native";
+import { Hairline } from "@/ui/Section";
+import { Text } from "@/ui/Text";
+import { themed } from "@/ui/theme";
+
+/** What Enter does in a one-line field. */
+export const SubmitContext = createContext<(() => void) | undefined>(undefined);
+
+export interface FieldProps {
+  label: string;
+  /** Where several fields share a label, as in "Parcel 2 tonnes". */
+  accessibleName?: string;
+  hint?: string;
+  /** Shown but does not block. */
+  warning?: string;
+  error?: string;
+  /** Under the field, such as the Fleet value and its reset. */
+  footer?: ReactNode;
+  disabled?: boolean;
+}
+
+interface Props extends FieldProps {
+  /** The label goes above the control, not beside it. */
+  stacked?: boolean;
+  /** The control needs this much room; without it, it drops below the label. */
+  controlWidth?: number;
+  focused?: boolean;
+}
+
+/** A form row: label, control, and beneath them whatever there is to say about it. */
+export function FieldFrame(props: PropsWithChildren<Props>) {
+  const { label, hint, warning, error, stacked, controlWidth = 104, focused } = props;
+  const styles = useStyles();
+  const labelTone = error ? "danger" : focused ? "accent" : undefined;
+  return (
+    <View style={styles.frame}>
+      <Hairline />
+      {stacked ? (
+        <>
+          <Text variant="label" tone={labelTone} style={styles.stackedLabel}>
+            {label}
+          </Text>
+          {props.children}
+        </>
+      ) : (
+        <View style={styles.line}>
+          <Text variant="field" tone={labelTone} style={styles.label}>
+            {label}
+          </Text>
+          <View style={[styles.control, { flexBasis: controlWidth }]}>{props.children}</View>
+        </View>
+      )}
+      {error ? (
+        <Text role="alert" variant="secondary" tone="danger" style={styles.note}>
+          {error}
+        </Text>
+      ) : null}
+      {warning && !error ? (
+        <Text variant="secondary" tone="warning" style={styles.note}>
+          {warning}
+        </Text>
+      ) : null}
+      {hint ? (
+        <Text variant="secondary" style={styles.note}>
+          {hint}
+        </Text>
+      ) : null}
+      {props.footer}
+    </View>
+  );
+}
+
+const useStyles = themed(() => ({
+  frame: { paddingHorizontal: 16, paddingVertical: 2 },
+  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 12 },
+  label: { flexShrink: 1, paddingVertical: 8 },
+  stackedLabel: { paddingTop: 8, marginBottom: -6 },
+  control: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: 44,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: 6,
+  },
+  note: { paddingBottom: 8 },
+}));

@@ -1,0 +1,82 @@
+import { joinDayAndTime } from "@maritime/domain/time/typed";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { ClockPicker, DayPicker } from "@/platform/datePickers";
+import { useTheme } from "@/ui/theme";
+import { BareInput } from "./BareInput";
+import { ClearButton } from "./choiceRows";
+import { FieldFrame, type FieldProps } from "./FieldFrame";
+
+export interface DateRowProps extends FieldProps {
+  value: string | null;
+  onChange: (value: string | null) => void;
+  onBlur?: () => void;
+}
+
+/** A plain date, as `YYYY-MM-DD`. */
+export function DateRow({ value, onChange, onBlur, ...field }: DateRowProps) {
+  const name = field.accessibleName ?? field.label;
+  return (
+    <FieldFrame {...field} controlWidth={180}>
+      <DayPicker
+        label={name}
+        value={value ?? ""}
+        disabled={field.disabled}
+        colours={useTheme()}
+        onChange={(day) => onChange(day || null)}
+        onBlur={onBlur}
+      />
+      {value && !field.disabled ? <ClearButton name={name} onPress={() => onChange(null)} /> : null}
+    </FieldFrame>
+  );
+}
+
+/**
+ * A wall-clock time, as `YYYY-MM-DDTHH:mm`, untouched by the device's zone. While it is half
+ * filled in the value is the text so far, which a schema refuses.
+ */
+export function DateTimeRow({ value, onChange, onBlur, ...field }: DateRowProps) {
+  const colours = useTheme();
+  const name = field.accessibleName ?? field.label;
+  const [typed, setTyped] = useState<[day: string, time: string] | null>(null);
+  const [day = "", time = ""] =
+    typed && joinDayAndTime(...typed) === value ? typed : (value ?? "").split(/T(.*)/);
+  const change = (...parts: [day: string, time: string]): void => {
+    setTyped(parts);
+    onChange(joinDayAndTime(...parts));
+  };
+  const common = { colours, disabled: field.disabled };
+  return (
+    <FieldFrame {...field} controlWidth={210}>
+      <DayPicker
+        {...common}
+        label={`${name} date`}
+        value={day}
+        onChange={(picked) => change(picked, time)}
+      />
+      <BareInput
+        aria-label={`${name} time`}
+        invalid={Boolean(field.error)}
+        inputMode="numeric"
+        placeholder="hh:mm"
+        readOnly={field.disabled}
+        value={time}
+        onChangeText={(text) => change(day, text)}
+        onBlur={() => {
+          setTyped(null);
+          onBlur?.();
+        }}
+        style={styles.time}
+      />
+      <ClockPicker
+        {...common}
+        label={`Choose ${name} time`}
+        value={/^([01]\d|2[0-3]):[0-5]\d$/.test(time) ? time : ""}
+        onChange={(picked) => change(day, picked)}
+        onBlur={onBlur}
+      />
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({ time: { width: 60, textAlign: "right", fontWeight: "600" } });
