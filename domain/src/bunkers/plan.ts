@@ -1,5 +1,7 @@
 import * as z from "zod";
 import { calculationFields } from "../fleet/frozen";
+import { exact } from "../numbers/exact";
+import { EVEN_IF_UNFINISHED } from "../records/asTyped";
 import { amount, blankable, figure, openObject, refuse } from "../records/fields";
 import { CONDITIONS } from "./fuel";
 import { bunkerRouteSchema } from "./route";
@@ -12,11 +14,11 @@ const legSchema = openObject({
   ecaNm: amount.default(0),
   portDays: amount.default(0),
 }).superRefine(({ nm, ecaNm }, context) => {
-  if (nm !== null && ecaNm > nm) {
+  if (exact(ecaNm).exceeds(exact(nm))) {
     const message = "ECA miles are part of the leg, so cannot be more.";
     refuse(context, ["ecaNm"], "ECA_EXCEEDS_DISTANCE", message);
   }
-});
+}, EVEN_IF_UNFINISHED);
 
 export const bunkerPlanSchema = openObject({
   ...calculationFields,

@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { calculationFields } from "../fleet/frozen";
 import { exact } from "../numbers/exact";
+import { EVEN_IF_UNFINISHED } from "../records/asTyped";
 import {
   amount,
   blankable,
@@ -63,10 +64,10 @@ export const estimateSchema = openObject({
   } else if (eca.minus(ecaBallast).exceeds(laden)) {
     refuseMiles("ecaBallastNm", "This leaves more ECA miles than the laden leg has.");
   }
-  if (estimate.ecaPortDays > estimate.portDays) {
+  if (exact(estimate.ecaPortDays).exceeds(exact(estimate.portDays))) {
     const message = "These are part of the port days, so cannot be more.";
     refuse(context, ["ecaPortDays"], "ECA_EXCEEDS_PORT_DAYS", message);
   }
-});
+}, EVEN_IF_UNFINISHED);
 
 export type Estimate = z.output<typeof estimateSchema>;

@@ -51,7 +51,11 @@ export function ecaMilesByLeg(terms: VoyageTerms): { laden: Exact; ballast: Exac
   const ballastNm = exact(terms.ballastNm, "ballastNm");
   const share = () => ballastNm.at(eca.over(ballastNm.plus(exact(terms.ladenNm, "ladenNm"))));
   const ballast =
-    terms.ecaBallastNm !== null ? exact(terms.ecaBallastNm) : eca.isZero() ? ZERO : share();
+    terms.ecaBallastNm !== null
+      ? exact(terms.ecaBallastNm, "ecaBallastNm")
+      : eca.isZero()
+        ? ZERO
+        : share();
   return { laden: eca.minus(ballast), ballast };
 }
 

@@ -1,4 +1,5 @@
 import type * as z from "zod";
+import { roundTo } from "../numbers/round";
 import { amount, blankable, refuse, speed } from "../records/fields";
 
 /** Every figure of a vessel, as the forms, the importer and the calculators name it. */
@@ -58,7 +59,12 @@ export function checkConstants(
   { dwt, constantsT }: Pick<Figures, "dwt" | "constantsT">,
   context: z.RefinementCtx,
 ): void {
-  if (dwt !== null && constantsT !== null && constantsT >= dwt) {
+  if (typeof dwt === "number" && typeof constantsT === "number" && constantsT >= dwt) {
     refuse(context, ["constantsT"], "CONSTANTS_EXCEED_DWT", "Constants must be below deadweight.");
   }
+}
+
+/** Converts a volume, or a stowage factor, from cubic feet. */
+export function cubicMetres(cubicFeet: number, places: number): number {
+  return roundTo(cubicFeet * CBM_PER_CUBIC_FOOT, places);
 }

@@ -1,10 +1,12 @@
 import * as z from "zod";
+import { EVEN_IF_UNFINISHED } from "../records/asTyped";
 import { blankable, openObject, recordId, text } from "../records/fields";
 import { checkConstants, FIGURE_NAMES, figureFields, type FigureName } from "./figures";
 import type { Vessel } from "./vessel";
 
 const frozenVesselSchema = openObject({ name: text(80).default(""), ...figureFields }).superRefine(
   checkConstants,
+  EVEN_IF_UNFINISHED,
 );
 
 export type FrozenVessel = z.output<typeof frozenVesselSchema>;
@@ -58,8 +60,7 @@ export function fleetChanges(
   fleetVessel: Vessel,
   among: readonly FigureName[],
 ): FleetChange[] {
-  const { vessel } = link;
-  if (!vessel) return [];
+  const vessel = link.vessel ?? freezeVessel(null);
   const taken = link.vesselAsTaken ?? vessel;
   return among
     .filter((name) => fleetVessel[name] !== taken[name] && fleetVessel[name] !== vessel[name])

@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { EVEN_IF_UNFINISHED } from "../records/asTyped";
 import { blankable, openObject, recordId, requiredText, speed } from "../records/fields";
 import { checkConstants, figureFields } from "./figures";
 import { imoNumber } from "./imo";
@@ -13,6 +14,12 @@ export const vesselSchema = openObject({
   ballastKts: speed,
   /** Deleting a vessel is soft, so that saved work still opens and she can be restored. */
   deletedAt: blankable(z.iso.datetime({ offset: true })),
-}).superRefine(checkConstants);
+}).superRefine(checkConstants, EVEN_IF_UNFINISHED);
 
 export type Vessel = z.output<typeof vesselSchema>;
+
+/** A sister shares every figure, but neither the name nor the IMO number. */
+export function sisterOf(vessel: Vessel): Partial<Vessel> {
+  const { id, ...shared } = vessel;
+  return { ...shared, name: "", imo: null, deletedAt: null };
+}

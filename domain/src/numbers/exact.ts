@@ -125,7 +125,7 @@ const UNKNOWN = new Exact(NaN, NaN);
 
 /** A typed figure, or a blank under the `name` by which results will ask for it. */
 export function exact(value: number | null | undefined, name?: string): Exact {
-  if (value == null) return new Exact(NaN, NaN, name);
+  if (value == null || !Number.isFinite(value)) return new Exact(NaN, NaN, name);
   return value === 0 ? ZERO : new Exact(value, Math.abs(value) * SLACK + TINY);
 }
 
