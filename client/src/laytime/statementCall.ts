@@ -51,7 +51,7 @@ function callFacts(call: LaytimeCall, { allowed, sheet }: CallResult, laytime: L
     fact("Time allowed", formatDuration(allowed) + basis),
     fact("Completed", moment(call.completed)),
     fact("Laytime expired", sheet && (expiryOf(sheet) ?? unexpired)),
-    fact("Left in the pool", laytime.reversible && sheet && formatDuration(sheet.available)),
+    fact("Pool at the start", laytime.reversible && sheet && formatDuration(sheet.available)),
     fact("Rule here", call.rule && RULE_TERMS[call.rule].label, true),
     fact("Holidays here", holidayList(call.holidays), true),
   ]}</dl>${warningsFor(call).map((warning) => markup`<p class="note">${warning}</p>`)}`;

@@ -13,6 +13,7 @@ export function statementStyle(draft: boolean): Markup {
 }
 * { box-sizing: border-box; margin: 0; padding: 0; }
 body {
+  padding-right: 1pt;
   font: 9pt/1.35 Helvetica, Arial, sans-serif;
   font-variant-numeric: tabular-nums;
   font-variant-ligatures: none;

@@ -1,5 +1,4 @@
-import Big from "big.js";
-import { roundTo } from "../numbers/round";
+import { exact, sum } from "../numbers/exact";
 import { MINUTES_PER_DAY } from "../time/wallClock";
 import { clockChanges, offsetAt } from "../time/zone";
 import type { Laytime, LaytimeCall } from "./laytime";
@@ -22,28 +21,19 @@ type Allowance = Pick<LaytimeCall, "allowedBasis" | "allowedHours" | "cargoT" | 
 
 /** The time allowed at a call, to the whole minute. */
 export function allowedMinutes(call: Allowance): number | null {
-  if (call.allowedBasis === "hours") {
-    return call.allowedHours === null ? null : roundTo(call.allowedHours * 60, 0);
-  }
-  if (call.cargoT === null || !call.rateTpd) return null;
-  return roundTo((call.cargoT * MINUTES_PER_DAY) / call.rateTpd, 0);
+  const minutes =
+    call.allowedBasis === "hours"
+      ? exact(call.allowedHours).times(exact(60))
+      : exact(call.cargoT).times(exact(MINUTES_PER_DAY)).over(exact(call.rateTpd));
+  return minutes.round(0);
 }
 
 /** Hundredths of a minute at a daily rate, to the cent. No time needs no rate. */
 function price(time: number, dailyRate: number | null): number | null {
-  if (time === 0) return 0;
-  if (dailyRate === null) return null;
-  const exact = new Big(dailyRate).times(time).div(MINUTES_PER_DAY * 100);
-  return exact.round(2, Big.roundHalfUp).toNumber();
-}
-
-function addMoney(amounts: (number | null)[]): number | null {
-  let sum = new Big(0);
-  for (const amount of amounts) {
-    if (amount === null) return null;
-    sum = sum.plus(amount);
-  }
-  return sum.toNumber() || 0;
+  return exact(time)
+    .at(exact(dailyRate))
+    .over(exact(MINUTES_PER_DAY * 100))
+    .round(2);
 }
 
 function lacksOf(call: LaytimeCall, allowed: number | null): string[] {
@@ -80,17 +70,17 @@ function totalOf(calls: CallResult[]): LaytimeResult["total"] {
   const sheets = calls.flatMap(({ sheet }) => sheet ?? []);
   if (sheets.length === 0 || sheets.length < calls.length) return null;
   const time = (key: "used" | "onDemurrage" | "saved") =>
-    sheets.reduce((sum, sheet) => sum + sheet[key], 0);
-  const demurrage = addMoney(sheets.map((sheet) => sheet.demurrage));
-  const despatch = addMoney(sheets.map((sheet) => sheet.despatch));
+    sheets.reduce((all, sheet) => all + sheet[key], 0);
+  const demurrage = sum(sheets.map((sheet) => exact(sheet.demurrage)));
+  const despatch = sum(sheets.map((sheet) => exact(sheet.despatch)));
   return {
-    allowed: calls.reduce((sum, call) => sum + (call.allowed ?? 0), 0),
+    allowed: calls.reduce((all, call) => all + (call.allowed ?? 0), 0),
     used: time("used"),
     onDemurrage: time("onDemurrage"),
     saved: time("saved"),
-    demurrage,
-    despatch,
-    net: addMoney([demurrage, despatch === null ? null : -despatch]),
+    demurrage: demurrage.round(2),
+    despatch: despatch.round(2),
+    net: demurrage.minus(despatch).round(2),
   };
 }
 
@@ -104,7 +94,7 @@ export function calculateLaytime(laytime: LaytimeInput): LaytimeOutcome {
   const allowances = laytime.ports.map(allowedMinutes).map((min) => min && min * 100);
   // What is left of the pool; unknown from the first allowance or call that is unfinished.
   let pool = allowances.reduce(
-    (sum, next) => (sum === null || next === null ? null : sum + next),
+    (all, next) => (all === null || next === null ? null : all + next),
     0,
   );
   let poolRanOut = false;

@@ -30,7 +30,7 @@ function reasonFor(row: SheetRow, call: LaytimeCall, date: string, onDemurrage: 
   const named = event?.type === "counts" ? null : type?.toLowerCase();
 
   if (!onDemurrage) {
-    if (day) return named ? `${day}, excluded (${named})` : `${day}, excluded`;
+    if (day) return `${day}, excluded${named && named !== "excluded" ? ` (${named})` : ""}`;
     return type ?? "Laytime counts";
   }
   if (type && row.pct < 100) return `${type}, applies on demurrage`;
