@@ -1,5 +1,5 @@
 /** Builds the web app into client/dist, unless it was already built from the same sources. */
-import { execFileSync } from "node:child_process";
+import { spawnSync } from "node:child_process";
 import { createHash } from "node:crypto";
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { join, parse } from "node:path";
@@ -76,15 +76,16 @@ async function precompress(file: string): Promise<void> {
 const sources = sourcesHash();
 if (!existsSync(STAMP) || readFileSync(STAMP, "utf8") !== sources) {
   console.error("Building the web app…");
-  execFileSync(
+  const { status } = spawnSync(
     process.execPath,
     [fileURLToPath(import.meta.resolve("expo/bin/cli")), "export", "--platform", "web"],
     {
       cwd: CLIENT,
-      stdio: ["ignore", "pipe", "inherit"],
+      stdio: ["ignore", "ignore", "inherit"],
       env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
     },
   );
+  if (status !== 0) process.exit(1);
   await writeServiceWorker();
   await Promise.all(
     filesUnder(DIST)

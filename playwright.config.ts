@@ -1,0 +1,20 @@
+import { defineConfig } from "@playwright/test";
+import { LAUNCH_OPTIONS } from "./e2e/support/programs";
+
+/** Each worker starts a real server of its own over client/dist: run `npm run build:web` first. */
+export default defineConfig({
+  testDir: "e2e",
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  workers: 2,
+  fullyParallel: true,
+  forbidOnly: process.env.CI === "true",
+  reporter: "list",
+  use: {
+    launchOptions: LAUNCH_OPTIONS,
+    viewport: { width: 390, height: 844 },
+    locale: "en-GB",
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+  },
+});
