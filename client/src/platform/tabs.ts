@@ -1,0 +1,3 @@
+import { createLoneTab, type TabLink } from "./tabLink";
+
+export const tabs: TabLink = createLoneTab();

@@ -1,0 +1,158 @@
+import type { BoardMessage, BoardRequest } from "@maritime/domain/requests/wire";
+import type { AxiosInstance } from "axios";
+import { proxy, subscribe } from "valtio/vanilla";
+import type { Session } from "@/session/createSession";
+import { type AccountRef, isSameAccount } from "@/session/state";
+import { Engine, type EngineParts } from "@/sync/engine/engine";
+import type { LinkState } from "@/sync/engine/loop";
+import { NewerFormatError } from "@/sync/engine/rowFormat";
+import { sendAs } from "./transport";
+
+export interface SyncStatus extends Omit<LinkState, "online"> {
+  /** The account's records have been read from the device. */
+  ready: boolean;
+  /** Why they could not be read. Nothing is written until they can. */
+  loadFailure: string | null;
+  online: boolean;
+  /** Changes that wait to be sent, not counting those that need attention. */
+  pendingCount: number;
+  attentionCount: number;
+  /** Stored rows that could not be read, and were set aside. */
+  setAsideCount: number;
+}
+
+export type LandedWrite =
+  { kind: "requests"; row: BoardRequest } | { kind: "messages"; row: BoardMessage };
+
+export interface DeviceParts extends Pick<EngineParts, "storage" | "tabs" | "timing" | "format"> {
+  session: Session;
+  http: AxiosInstance;
+}
+
+const NOT_OPEN: SyncStatus = {
+  ready: false,
+  loadFailure: null,
+  online: true,
+  progress: null,
+  turnedAway: null,
+  storageFailed: false,
+  pendingCount: 0,
+  attentionCount: 0,
+  setAsideCount: 0,
+};
+
+/** Keeps one engine open, that of the session's account. There is no React Native in it. */
+export class DeviceSync {
+  readonly status = proxy<SyncStatus>({ ...NOT_OPEN });
+  engine: Engine | null = null;
+  private readonly listeners = new Set<() => void>();
+  private readonly landedHandlers = new Set<(landed: LandedWrite) => void | Promise<void>>();
+
+  constructor(readonly parts: DeviceParts) {
+    const { session } = parts;
+    // Not batched: no moment may pass in which one account sees another's records.
+    subscribe(session.state, () => this.followSession(), true);
+    session.onAccountDeleted((account) => this.forget(account));
+    this.followSession();
+  }
+
+  /** Hears of every change to the rows, and of another account's being opened. */
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  onLanded(handler: (landed: LandedWrite) => void | Promise<void>): () => void {
+    this.landedHandlers.add(handler);
+    return () => this.landedHandlers.delete(handler);
+  }
+
+  requireEngine(): Engine {
+    if (!this.engine) throw new Error("Sign in first.");
+    return this.engine;
+  }
+
+  /** Reads the account's rows. After a failure it can be called again. */
+  async load(): Promise<void> {
+    const { engine } = this;
+    if (!engine) return;
+    const { email } = this.parts.session.state;
+    try {
+      await engine.load();
+    } catch (error) {
+      const loadFailure =
+        error instanceof NewerFormatError
+          ? error.message
+          : "This device's storage could not be read. Nothing in it was changed.";
+      return this.report(engine, { loadFailure });
+    }
+    this.report(engine, { ready: true, loadFailure: null });
+    if (this.engine !== engine) return;
+    await Promise.allSettled([
+      this.countSetAside(engine),
+      this.parts.storage.set(engine.keys.owner, email ?? this.parts.session.state.email ?? ""),
+    ]);
+  }
+
+  async countSetAside(engine: Engine): Promise<void> {
+    const entries = await this.parts.storage.entries(engine.keys.aside);
+    this.report(engine, { setAsideCount: entries.length });
+  }
+
+  /** Signs out. Unsent changes stay under their account, and the rest leaves the device. */
+  async signOut(): Promise<void> {
+    const { engine } = this;
+    await this.parts.session.signOut();
+    await engine?.clear({ keepUnsent: true });
+  }
+
+  /** Removes every trace of an account, unsent changes included. */
+  async forget(account: AccountRef): Promise<void> {
+    const isOpen = this.engine && isSameAccount(account, this.engine.account);
+    await (isOpen ? this.requireEngine() : this.open(account)).clear({ keepUnsent: false });
+  }
+
+  /** An engine that sends nothing until it is told of a token. */
+  open(account: AccountRef): Engine {
+    const engine: Engine = new Engine({
+      ...this.parts,
+      account,
+      send: sendAs(this.parts.http, account),
+      landed: async (kind, row) => {
+        for (const handler of this.landedHandlers) {
+          if (this.engine === engine) await handler({ kind, row } as unknown as LandedWrite);
+        }
+      },
+      onLink: (link) => this.report(engine, { ...link, online: link.online !== false }),
+      onSetAside: () => void this.countSetAside(engine).catch(() => {}),
+    });
+    return engine;
+  }
+
+  private report(engine: Engine, change: Partial<SyncStatus>): void {
+    if (this.engine === engine) Object.assign(this.status, change);
+  }
+
+  private followSession(): void {
+    const { serverUrl, accountId, hasToken } = this.parts.session.state;
+    const isOpen = this.engine
+      ? isSameAccount(this.engine.account, { serverUrl, accountId })
+      : !accountId;
+    if (!isOpen) this.switchTo(accountId ? this.open({ serverUrl, accountId }) : null);
+    this.engine?.setHasToken(hasToken);
+  }
+
+  private switchTo(engine: Engine | null): void {
+    const notify = () => this.listeners.forEach((listener) => listener());
+    this.engine?.close();
+    this.engine = engine;
+    Object.assign(this.status, NOT_OPEN);
+    engine?.index.subscribe(() => {
+      const { draftCount, problemCount } = engine.index;
+      this.report(engine, { pendingCount: draftCount - problemCount, attentionCount: problemCount });
+      notify();
+    });
+    notify();
+    void this.load();
+  }
+}
