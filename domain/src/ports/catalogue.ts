@@ -57,20 +57,3 @@ export function catalogue(): Port[] {
 export function findCataloguePort(id: string): Port | undefined {
   return (bundledById ??= portsById(catalogue())).get(id);
 }
-
-/** The catalogue with a server's imported ports laid over it. */
-export function withImported(imported: readonly Port[]): Port[] {
-  if (imported.length === 0) return catalogue();
-  const ports = new Map(catalogue().map((port) => [port.id, port]));
-  for (const port of imported) {
-    // A server on an older release may still hold the port under a code since corrected.
-    const id = ports.has(port.id) ? port.id : (findCataloguePort(port.id)?.id ?? port.id);
-    const formerIds = ports.get(id)?.formerIds ?? NO_NAMES;
-    const known = id === port.id && formerIds.every((former) => port.formerIds.includes(former));
-    ports.set(
-      id,
-      known ? port : { ...port, id, formerIds: [...new Set([...formerIds, ...port.formerIds])] },
-    );
-  }
-  return [...ports.values()];
-}

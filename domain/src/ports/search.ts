@@ -16,9 +16,7 @@ interface Entry<Place> {
 }
 
 export interface PortIndex<Place> {
-  /** Every port, by name. */
-  all: Place[];
-  /** The ports that match, best first. A blank query matches all. */
+  /** The ports that match, best first. A blank query gives all of them, by name. */
   search(query: string): Place[];
 }
 
@@ -94,5 +92,5 @@ export function indexPorts<Place extends PortPlace>(ports: readonly Place[]): Po
     return ([] as Place[]).concat(...ranked);
   }
 
-  return { all, search };
+  return { search };
 }
