@@ -1,4 +1,5 @@
-import { calculateLaytime } from "./calculate";
+import { roundTo } from "../numbers/round";
+import { allowedMinutes, calculateLaytime } from "./calculate";
 import type { Laytime } from "./laytime";
 import type { LaytimeResult } from "./result";
 import { callTitle } from "./wording";
@@ -18,9 +19,14 @@ export function stillNeeded(laytime: Laytime, result: LaytimeResult): string[] {
 export function finalised(laytime: Laytime): Laytime | null {
   const { result } = calculateLaytime(laytime);
   if (result === null || stillNeeded(laytime, result).length > 0) return null;
-  return { ...laytime, status: "final", result };
+  return { ...asDraft(laytime), status: "final", result };
 }
 
-export function reopened(laytime: Laytime): Laytime {
-  return { ...laytime, status: "draft", result: null };
+/** A draft as it is stored: nothing frozen, and `allowedHours` filled in for readers of the API. */
+export function asDraft(laytime: Laytime): Laytime {
+  const ports = laytime.ports.map((call) => {
+    const minutes = call.allowedBasis === "rate" ? allowedMinutes(call) : null;
+    return minutes === null ? call : { ...call, allowedHours: roundTo(minutes / 60, 4) };
+  });
+  return { ...laytime, ports, status: "draft", result: null };
 }

@@ -18,5 +18,6 @@ export function startVoyage(
     laycanFrom: null,
     laycanTo: null,
     estimateId: estimate?.id ?? null,
+    createdAt: null,
   };
 }
