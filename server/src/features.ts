@@ -1,5 +1,7 @@
 import { profileFeature } from "./accounts/profile";
 import type { Feature } from "./context";
+import { moderationFeature } from "./requests/moderation";
+import { requestsFeature } from "./requests/routes";
 
 export const FEATURES: Feature[] = [
   // Accounts
@@ -8,6 +10,8 @@ export const FEATURES: Feature[] = [
   // Private records
 
   // The board
+  requestsFeature,
+  moderationFeature,
 
   // Ports
 ];

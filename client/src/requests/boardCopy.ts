@@ -94,26 +94,25 @@ export function applyChanges(board: BoardCopy, changes: BoardChanges): void {
 }
 
 /**
- * The member's own posts and messages that a restored server lacks or holds otherwise. Queue them,
- * with no base version, before `applyChanges` drops them: what is missing lands, and what differs
- * needs attention.
+ * The member's own posts and messages that a restored server lacks or holds otherwise. Queue them
+ * before `applyChanges` drops them: what is missing lands, and what differs needs attention.
  */
 export function lostInRestore(
   board: BoardCopy,
   changes: BoardChanges,
   memberId: string,
-): { requests: RequestPost[]; messages: MessagePost[] } {
+): { requests: { post: RequestPost; version: string }[]; messages: MessagePost[] } {
   if (!changes.restored) return { requests: [], messages: [] };
   const keptRequests = new Map(changes.requests.map((request) => [request.id, request]));
   const keptMessages = new Set(changes.messages.map((message) => message.id));
   const isKept = (request: BoardRequest) => {
     const kept = keptRequests.get(request.id);
-    return kept && (kept.revision > request.revision || isSamePost(kept, request));
+    return kept && (Number(kept.version) > Number(request.version) || isSamePost(kept, request));
   };
   return {
     requests: [...board.requests.values()]
       .filter((request) => request.authorId === memberId && !isKept(request))
-      .map(postOf),
+      .map((request) => ({ post: postOf(request), version: request.version })),
     messages: [...board.messages.values()]
       .filter(({ senderId, kind }) => senderId === memberId && kind === "message")
       .filter(({ id }) => !keptMessages.has(id))

@@ -15,8 +15,7 @@ export const quoteSchema = z.object({
 
 export type Quote = z.output<typeof quoteSchema>;
 
-export const messageSchema = z
-  .object({
+const messageFields = z.object({
     id: recordId,
     requestId: recordId,
     /** Names the thread when the request's author writes. A responder has only their own. */
@@ -25,8 +24,12 @@ export const messageSchema = z
     quote: blankable(quoteSchema),
     /** From the author: the message in this thread whose quote is chosen. */
     chosenQuoteId: blankable(recordId),
-  })
-  .superRefine(({ body, quote, chosenQuoteId }, context) => {
+});
+
+/** The route names the request, so a call may leave it out. */
+export const messageBodySchema = messageFields.omit({ requestId: true });
+
+export const messageSchema = messageFields.superRefine(({ body, quote, chosenQuoteId }, context) => {
     if (!body && !quote && !chosenQuoteId)
       refuse(context, ["body"], "REQUIRED", "Write a message.");
   });

@@ -9,6 +9,7 @@ import {
   requiredText,
   text,
 } from "../records/fields";
+import { wallClock } from "../time/fields";
 import { contactLink } from "./contact";
 
 export const REQUEST_TYPES = ["sparePart", "service"] as const;
@@ -21,16 +22,6 @@ export const MAX_DESCRIPTION = 2000;
 
 export type RequestType = (typeof REQUEST_TYPES)[number];
 export type RequestStatus = (typeof REQUEST_STATUSES)[number];
-
-/** The port's wall clock, as `2027-03-04T18:30`. */
-const portTime = z
-  .string({ error: "Enter a date and time." })
-  .refine(
-    (value) =>
-      /^.{10}T([01]\d|2[0-3]):[0-5]\d$/.test(value) &&
-      plainDate.safeParse(value.slice(0, 10)).success,
-    { error: "Enter a date and time." },
-  );
 
 /**
  * What an author writes. Unlike a private record it drops fields that it does not know, since
@@ -56,8 +47,8 @@ const requestFields = z.object({
   quantity: blankable(amount),
   unit: blankable(text(20)),
   serviceLocation: blankable(z.enum(SERVICE_LOCATIONS)),
-  eta: blankable(portTime),
-  etd: blankable(portTime),
+  eta: blankable(wallClock),
+  etd: blankable(wallClock),
   vesselId: blankable(recordId),
   vesselName: blankable(text(80)),
   vesselImo: blankable(text(7)),
@@ -76,6 +67,16 @@ export const requestSchema = requestFields.superRefine((request, context) => {
     refuse(context, ["etd"], "ETD_BEFORE_ETA", "The ship cannot leave before she arrives.");
   }
 });
+
+/** An edit names only what it changes. The result of it must still pass `requestSchema`. */
+export const requestEditSchema = z.object(
+  Object.fromEntries(
+    Object.entries(requestFields.shape).map(([name, field]) => [
+      name,
+      (field instanceof z.ZodDefault ? field.unwrap() : field).optional(),
+    ]),
+  ),
+);
 
 export type RequestPost = z.output<typeof requestSchema>;
 

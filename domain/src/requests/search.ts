@@ -90,8 +90,7 @@ export function dueKey({ neededBy }: Pick<RequestPost, "neededBy">): string {
 
 const ascending = (a: string, b: string) => (a < b ? -1 : Number(a > b));
 
-/** No two requests share a `createdAt`, so both orders are total. */
 export const BOARD_ORDERS = {
-  newest: (a, b) => ascending(b.createdAt, a.createdAt),
-  soonest: (a, b) => ascending(dueKey(a), dueKey(b)) || ascending(a.createdAt, b.createdAt),
+  newest: (a, b) => b.position - a.position,
+  soonest: (a, b) => ascending(dueKey(a), dueKey(b)) || a.position - b.position,
 } satisfies Record<BoardFilter["sort"], (a: BoardRequest, b: BoardRequest) => number>;

@@ -16,6 +16,8 @@ export interface BoardRequest extends RequestPost, Revised {
   authorCompany: string | null;
   responderCount: number;
   createdAt: string;
+  /** The revision at which it was posted, which orders the board. */
+  position: number;
   /** What an edit sends in `If-Match`. Only an edit changes it, not a new responder. */
   version: string;
 }

@@ -1,3 +1,4 @@
+import { moderationCommands } from "../requests/commands";
 import type { AddCommands } from "./context";
 import { serveCommand } from "./serve";
 
@@ -6,6 +7,7 @@ export const COMMANDS: AddCommands[] = [
   serveCommand,
 
   // The board
+  moderationCommands,
 
   // Ports
 ];

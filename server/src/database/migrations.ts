@@ -1,5 +1,6 @@
 import type { Migration } from "kysely";
 import { accountsMigration } from "../accounts/tables";
+import { boardMigration } from "../requests/tables";
 import { coreMigration } from "./core-tables";
 
 /** Raised by each release that adds a migration. An older build refuses a newer database. */
@@ -13,6 +14,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   // Private records: 010
 
   // The board: 020
+  "020-board": boardMigration,
 
   // Ports: 030
 };

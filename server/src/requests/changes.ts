@@ -1,0 +1,107 @@
+import { filterSchema } from "@maritime/domain/requests/search";
+import type { BoardChanges } from "@maritime/domain/requests/wire";
+import type { Database } from "../database/tables";
+import { listBlocked } from "./blocks";
+import { listRequests } from "./feed";
+import { viewRequests } from "./request-rows";
+import { viewMessage, viewThreads } from "./thread-rows";
+import { inOwnThread, noBlock } from "./visibility";
+
+/** Past this many changed requests, a fresh start is the smaller download. */
+const MAX_CHANGED_REQUESTS = 500;
+const FRESH_START_REQUESTS = 200;
+
+export interface CatchUp {
+  after?: number;
+  newest?: number;
+}
+
+async function wasIssued(db: Database, revision: number | undefined) {
+  if (!revision) return true;
+  const query = db.selectFrom("boardRevisions").selectAll().where("revision", "=", revision);
+  return (await query.executeTakeFirst()) !== undefined;
+}
+
+async function blocksChanged(db: Database, memberId: string, after: number) {
+  const block = await db
+    .selectFrom("blocks")
+    .select("revision")
+    .where((where) => where.or({ blockerId: memberId, blockedId: memberId }))
+    .where("revision", ">", after)
+    .limit(1)
+    .executeTakeFirst();
+  return block !== undefined;
+}
+
+/** The newest open requests, and every one that the member wrote or answered. */
+async function freshStart(db: Database, memberId: string) {
+  const involved = db
+    .selectFrom("threads")
+    .select("requestId as id")
+    .where("responderId", "=", memberId)
+    .unionAll(db.selectFrom("requests").select("id").where("authorId", "=", memberId));
+  const rows = await db
+    .selectFrom("requests")
+    .selectAll()
+    .where("id", "in", involved)
+    .where(noBlock(memberId, "authorId"))
+    .execute();
+  const page = { ...filterSchema.parse({}), limit: FRESH_START_REQUESTS };
+  return { rows, newest: await listRequests(db, memberId, page) };
+}
+
+async function requestsAfter(db: Database, memberId: string, after: number) {
+  const rows = await db
+    .selectFrom("requests")
+    .selectAll()
+    .where("revision", ">", after)
+    .where(noBlock(memberId, "authorId"))
+    .orderBy("revision")
+    .limit(MAX_CHANGED_REQUESTS + 1)
+    .execute();
+  return rows.length > MAX_CHANGED_REQUESTS ? null : { rows, newest: [] };
+}
+
+async function inboxAfter(db: Database, memberId: string, after: number) {
+  const threads = await db
+    .selectFrom("threads")
+    .selectAll()
+    .where(inOwnThread(memberId, "threads"))
+    .where("revision", ">", after)
+    .execute();
+  const messages = await db
+    .selectFrom("messages")
+    .selectAll()
+    .where(inOwnThread(memberId, "messages"))
+    .where("revision", ">", after)
+    .execute();
+  return { threads: await viewThreads(db, threads, memberId), messages: messages.map(viewMessage) };
+}
+
+/** Everything that changed for a member after their cursor. */
+export async function boardChanges(
+  db: Database,
+  memberId: string,
+  { after, newest }: CatchUp,
+): Promise<BoardChanges> {
+  // Read first: a change that commits during the queries below is then sent again, not skipped.
+  const counter = await db.selectFrom("boardCounter").select("revision").executeTakeFirst();
+  const restored = !(await wasIssued(db, after)) || !(await wasIssued(db, newest));
+  const startsOver = after === undefined || restored || (await blocksChanged(db, memberId, after));
+  const changed = startsOver ? null : await requestsAfter(db, memberId, after);
+  const found = changed ?? (await freshStart(db, memberId));
+
+  const standing = found.rows.filter((row) => row.status !== "removed");
+  const requests = [...found.newest, ...(await viewRequests(db, standing, memberId))];
+  return {
+    cursor: counter?.revision ?? 0,
+    replaces: startsOver ? "all" : changed ? null : "requests",
+    restored,
+    requests: [...new Map(requests.map((request) => [request.id, request])).values()],
+    removed: found.rows
+      .filter((row) => row.status === "removed")
+      .map(({ id, revision }) => ({ id, revision })),
+    ...(await inboxAfter(db, memberId, startsOver ? 0 : after)),
+    blocked: await listBlocked(db, memberId),
+  };
+}

@@ -1,0 +1,33 @@
+import { type PageQuery, searchTerms } from "@maritime/domain/requests/search";
+import type { BoardRequest } from "@maritime/domain/requests/wire";
+import { sql } from "kysely";
+import type { Database } from "../database/tables";
+import { findRequestRow, viewRequests } from "./request-rows";
+import { noBlock } from "./visibility";
+
+/** One page of the board. It runs over public text alone, never a thread or a hidden vessel. */
+export async function listRequests(
+  db: Database,
+  memberId: string,
+  { q, type, region, portId, status, sort, after, limit }: PageQuery,
+): Promise<BoardRequest[]> {
+  let query = db.selectFrom("requests").selectAll().limit(limit);
+  query =
+    status === "all" ? query.where("status", "!=", "removed") : query.where("status", "=", status);
+  if (type) query = query.where("type", "=", type);
+  if (region) query = query.where("region", "=", region);
+  if (portId) query = query.where("portId", "=", portId);
+  // A term is letters and digits, so it holds no wildcard.
+  for (const term of searchTerms(q)) query = query.where("searchText", "like", `%${term}%`);
+
+  const last = after ? await findRequestRow(db, after) : undefined;
+  if (after && !last) return [];
+  if (sort === "newest") {
+    if (last) query = query.where("position", "<", last.position);
+    query = query.orderBy("position", "desc");
+  } else {
+    if (last) query = query.where(sql<boolean>`(due, position) > (${last.due}, ${last.position})`);
+    query = query.orderBy("due").orderBy("position");
+  }
+  return viewRequests(db, await query.where(noBlock(memberId, "authorId")).execute(), memberId);
+}

@@ -1,0 +1,118 @@
+import { findCataloguePort } from "@maritime/domain/ports/catalogue";
+import { publicView, type RequestPost } from "@maritime/domain/requests/request";
+import { dueKey, searchText } from "@maritime/domain/requests/search";
+import type { BoardRequest } from "@maritime/domain/requests/wire";
+import type { Database, Tables } from "../database/tables";
+import { Refused } from "../http/refused";
+import { memberRoom } from "../sockets/rooms";
+import type { Change } from "./change";
+import { namesOf } from "./names";
+import { BOARD_ROOM, members, requestRoom } from "./rooms";
+import { hiddenFrom, noBlock } from "./visibility";
+
+export type RequestRow = Tables["requests"];
+
+type PostColumns = Pick<
+  RequestRow,
+  "status" | "type" | "region" | "portId" | "due" | "searchText" | "post"
+>;
+
+export function portName(portId: string | null): string | undefined {
+  return portId ? findCataloguePort(portId)?.name : undefined;
+}
+
+export function columnsOf(post: RequestPost): PostColumns {
+  const { status, type, region, portId } = post;
+  return {
+    status,
+    type,
+    region,
+    portId,
+    due: dueKey(post),
+    searchText: searchText(post, portName(portId)),
+    post: JSON.stringify(post),
+  };
+}
+
+export function postIn(row: RequestRow): RequestPost {
+  return JSON.parse(row.post) as RequestPost;
+}
+
+/** The rows as this member may see them. */
+export async function viewRequests(
+  db: Database,
+  rows: RequestRow[],
+  memberId: string,
+): Promise<BoardRequest[]> {
+  const nameOf = await namesOf(
+    db,
+    rows.map((row) => row.authorId),
+  );
+  return rows.map((row) => {
+    const { authorId, responderCount, createdAt, position, revision } = row;
+    const { name, company } = nameOf(authorId);
+    return {
+      ...(authorId === memberId ? postIn(row) : publicView(postIn(row))),
+      authorId,
+      authorName: name,
+      authorCompany: company,
+      responderCount,
+      createdAt,
+      position,
+      revision,
+      version: String(row.version),
+    };
+  });
+}
+
+export async function authorsView(db: Database, row: RequestRow): Promise<BoardRequest> {
+  const [request] = await viewRequests(db, [row], row.authorId);
+  return request!;
+}
+
+export function findRequestRow(db: Database, id: string): Promise<RequestRow | undefined> {
+  return db.selectFrom("requests").selectAll().where("id", "=", id).executeTakeFirst();
+}
+
+/** A block reads the same as a removal, so that it tells the other side nothing. */
+export async function visibleRequestRow(
+  db: Database,
+  id: string,
+  memberId: string,
+): Promise<RequestRow> {
+  const row = await db
+    .selectFrom("requests")
+    .selectAll()
+    .where("id", "=", id)
+    .where("status", "!=", "removed")
+    .where(noBlock(memberId, "authorId"))
+    .executeTakeFirst();
+  if (!row) throw new Refused(404, "REQUEST_NOT_FOUND", "This request is not on the board.");
+  return row;
+}
+
+export function reviseRequest(
+  { db, revision }: Change,
+  id: string,
+  columns: Partial<RequestRow>,
+): Promise<RequestRow> {
+  return db
+    .updateTable("requests")
+    .set({ ...columns, revision })
+    .where("id", "=", id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Tells the author everything and the board what is public. Gives the author's view. */
+export async function announceRequest(
+  { db, tell }: Change,
+  event: "request:created" | "request:updated",
+  row: RequestRow,
+): Promise<BoardRequest> {
+  const request = await authorsView(db, row);
+  const except = [row.authorId, ...(await hiddenFrom(db, row.authorId))].map(memberRoom);
+  tell(members(row.authorId), event, request);
+  tell({ rooms: [BOARD_ROOM, requestRoom(row.id)], except }, event, publicView(request));
+  return request;
+}
