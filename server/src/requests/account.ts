@@ -20,7 +20,9 @@ export async function exportBoard(
   const messages = await db
     .selectFrom("messages")
     .selectAll()
-    .where((where) => where.or([where("senderId", "=", memberId), inOwnThread(memberId, "messages")]))
+    .where((where) =>
+      where.or([where("senderId", "=", memberId), inOwnThread(memberId, "messages")]),
+    )
     .orderBy("position")
     .execute();
   const reports = await db

@@ -29,7 +29,8 @@ export function setBlocked(
 ): Promise<void> {
   return changeBoard(context, async (change) => {
     const { db, revision, tell } = change;
-    if (blockerId === blockedId) throw new Refused(422, "OWN_ACCOUNT", "You cannot block yourself.");
+    if (blockerId === blockedId)
+      throw new Refused(422, "OWN_ACCOUNT", "You cannot block yourself.");
     const isBlocked = (await listBlocked(db, blockerId)).some(({ id }) => id === blockedId);
     if (isBlocked === blocked) return;
     if (blocked && (await isDeleted(db, blockedId))) {

@@ -50,7 +50,8 @@ export const moderationCommands: AddCommands = (program) => {
     .description("settle a report with no action")
     .action((id: string) =>
       withContext(async ({ db }) => {
-        if ((await settleReports(db, "id", id)) === 0) throw new Error(`No report has the id ${id}.`);
+        if ((await settleReports(db, "id", id)) === 0)
+          throw new Error(`No report has the id ${id}.`);
         console.log("The report is dismissed.");
       }),
     );

@@ -155,7 +155,9 @@ export function markRead(
     if (!thread || !(await listenersOf(change.db, thread)).includes(memberId)) throw noThread();
     const mark = memberId === thread.authorId ? "authorRead" : "responderRead";
     if (position <= thread[mark]) return;
-    const revised = await reviseThread(change, key, { [mark]: Math.min(position, change.revision) });
+    const revised = await reviseThread(change, key, {
+      [mark]: Math.min(position, change.revision),
+    });
     await announceThread(change, revised, [memberId]);
   });
 }
