@@ -35,7 +35,7 @@ describeOnBothDatabases("the feed", (server) => {
 
   test.each(["newest", "soonest"])("pages in the order %s with no gap or repeat", async (sort) => {
     const paged: string[] = [];
-    for (let after = ""; ; ) {
+    for (let after = ""; ;) {
       const { body } = await member.get(`/api/requests?sort=${sort}&limit=1${after}`);
       if (body.length === 0) break;
       paged.push(body[0].title);

@@ -32,7 +32,9 @@ describeOnBothDatabases("moderation", (server) => {
     expect(await titles(blocker, "q=blocktest")).toEqual(["Blocktest one"]);
     expect(await titles(blocked, "q=blocktest")).toEqual(["Blocktest two"]);
     expect((await send(blocked, request, { body: "Again" })).status).toBe(404);
-    expect((await send(blocker, request, { responderId: blocked.id, body: "Hi" })).status).toBe(404);
+    expect((await send(blocker, request, { responderId: blocked.id, body: "Hi" })).status).toBe(
+      404,
+    );
     expect(await messagesOn(blocker, request)).toEqual([]);
     const caughtUp = (await blocked.get(`/api/board?after=${cursor}`)).body;
     expect(caughtUp).toMatchObject({ replaces: "all", threads: [], messages: [], blocked: [] });
@@ -91,7 +93,11 @@ describeOnBothDatabases("moderation", (server) => {
     const { cursor } = (await supplier.get("/api/board")).body;
 
     await server.db.transaction().execute(async (db) => {
-      await db.updateTable("members").set("standing", "deleted").where("id", "=", leaver.id).execute();
+      await db
+        .updateTable("members")
+        .set("standing", "deleted")
+        .where("id", "=", leaver.id)
+        .execute();
       await eraseFromBoard(db, leaver.id, server.context);
     });
     expect((await supplier.get(`/api/board?after=${cursor}`)).body).toMatchObject({

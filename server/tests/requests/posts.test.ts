@@ -93,7 +93,11 @@ describeOnBothDatabases("requests", (server) => {
     [{ description: "x".repeat(2001) }, "TOO_LONG", "description"],
     [{ title: "a\u0000b" }, "BAD_CHARACTER", "title"],
     [{ region: "atlantis" }, "INVALID", "region"],
-    [{ contactMethod: "phone", contactValue: "javascript:alert(1)" }, "BAD_CONTACT", "contactValue"],
+    [
+      { contactMethod: "phone", contactValue: "javascript:alert(1)" },
+      "BAD_CONTACT",
+      "contactValue",
+    ],
     [{ description: "This is bullshit" }, "OBJECTIONABLE", "description"],
   ])("a post and an edit both refuse bad input %#", async (fields, code, field) => {
     const author = await server.member();
