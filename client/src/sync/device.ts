@@ -149,7 +149,10 @@ export class DeviceSync {
     Object.assign(this.status, NOT_OPEN);
     engine?.index.subscribe(() => {
       const { draftCount, problemCount } = engine.index;
-      this.report(engine, { pendingCount: draftCount - problemCount, attentionCount: problemCount });
+      this.report(engine, {
+        pendingCount: draftCount - problemCount,
+        attentionCount: problemCount,
+      });
       notify();
     });
     notify();

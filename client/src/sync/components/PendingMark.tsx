@@ -11,7 +11,13 @@ const MARKS = {
 } as const;
 
 /** The quiet mark on a row that the server does not have yet. Nothing once it does. */
-export function PendingMark({ collection, id }: { collection: Collection | BoardKind; id: string }) {
+export function PendingMark({
+  collection,
+  id,
+}: {
+  collection: Collection | BoardKind;
+  id: string;
+}) {
   const mark = useSyncExternalStore(deviceSync.subscribe, () => {
     const row = deviceSync.engine?.index.get({ kind: collection, id });
     return row?.draft ? MARKS[row.problem ? "attention" : "pending"] : null;

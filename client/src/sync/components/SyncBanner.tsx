@@ -39,7 +39,9 @@ function linkLine(status: SyncStatus, hasToken: boolean): Line | null {
 function attentionLine({ attentionCount, setAsideCount }: SyncStatus): Line | null {
   const count = attentionCount + setAsideCount;
   const text = counted(count, "needs attention", "need attention");
-  return count > 0 ? { icon: "error-outline", text, isWarning: true, onPress: openAttention } : null;
+  return count > 0
+    ? { icon: "error-outline", text, isWarning: true, onPress: openAttention }
+    : null;
 }
 
 function BannerLine({ icon, text, isWarning, onPress }: Line) {

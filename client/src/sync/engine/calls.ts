@@ -88,7 +88,8 @@ export function writeCall({ kind, id }: RowName, sent: Edit, newest: string | nu
   if (kind === "messages") {
     return { method: "POST", path: `/requests/${body?.requestId}/messages`, headers, body };
   }
-  if (kind === "requests" && !sent.base) return { method: "POST", path: "/requests", headers, body };
+  if (kind === "requests" && !sent.base)
+    return { method: "POST", path: "/requests", headers, body };
   return { method: body ? "PUT" : "DELETE", path: `/${kind}/${id}`, headers, body };
 }
 

@@ -102,8 +102,7 @@ export class Engine {
     const { all, rows, aside, marks, owner } = this.keys;
     const isUnsent = (key: string, text: string) =>
       key.startsWith(aside) ||
-      (key.startsWith(rows) &&
-        this.format.decode(rowNameIn(this.keys, key), text)?.draft !== null);
+      (key.startsWith(rows) && this.format.decode(rowNameIn(this.keys, key), text)?.draft !== null);
 
     this.close();
     await tabs.exclusive(all, async () => {

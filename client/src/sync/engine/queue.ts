@@ -39,7 +39,9 @@ function waitsForEarlierMessage(row: Row, index: RowIndex): boolean {
   const threadOf = ({ draft }: Row) => `${draft?.value?.requestId}/${draft?.value?.responderId}`;
   return index
     .ofKind("messages")
-    .some((other) => !other.problem && byQueue(other, row) < 0 && threadOf(other) === threadOf(row));
+    .some(
+      (other) => !other.problem && byQueue(other, row) < 0 && threadOf(other) === threadOf(row),
+    );
 }
 
 export function canSend(row: Row, index: RowIndex): boolean {

@@ -16,7 +16,9 @@ const FORMAT_KEY = "format";
 
 export class NewerFormatError extends Error {
   constructor() {
-    super("This device's records were saved by a newer version of the app. Update it to open them.");
+    super(
+      "This device's records were saved by a newer version of the app. Update it to open them.",
+    );
   }
 }
 
