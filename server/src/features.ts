@@ -1,5 +1,6 @@
 import { profileFeature } from "./accounts/profile";
 import type { Feature } from "./context";
+import { recordsFeature } from "./records/feature";
 import { moderationFeature } from "./requests/moderation";
 import { requestsFeature } from "./requests/routes";
 
@@ -8,6 +9,7 @@ export const FEATURES: Feature[] = [
   profileFeature,
 
   // Private records
+  recordsFeature,
 
   // The board
   requestsFeature,

@@ -1,6 +1,7 @@
 import type { Migration } from "kysely";
 import { accountsMigration } from "../accounts/tables";
 import { boardMigration } from "../requests/tables";
+import { recordsMigration } from "../records/tables";
 import { coreMigration } from "./core-tables";
 
 /** Raised by each release that adds a migration. An older build refuses a newer database. */
@@ -12,6 +13,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   "002-accounts": accountsMigration,
 
   // Private records: 010
+  "010-records": recordsMigration,
 
   // The board: 020
   "020-board": boardMigration,

@@ -1,0 +1,89 @@
+import { orderLikes } from "@maritime/domain/ports/likes";
+import type { Content, FlatRecord } from "@maritime/domain/records/wire";
+import type { Database } from "../database/tables";
+import type { RecordRow } from "./tables";
+
+export type RecordKey = Pick<RecordRow, "ownerId" | "collection" | "id">;
+export type StoredRecord = RecordKey & Pick<RecordRow, "version" | "value">;
+
+const LIST_PAGE_ROWS = 100;
+
+export function valueOf({ value }: Pick<RecordRow, "value">): Content | null {
+  return value === null ? null : (JSON.parse(value) as Content);
+}
+
+export function findRow(db: Database, key: RecordKey): Promise<RecordRow | undefined> {
+  return db
+    .selectFrom("records")
+    .selectAll()
+    .where("ownerId", "=", key.ownerId)
+    .where("collection", "=", key.collection)
+    .where("id", "=", key.id)
+    .executeTakeFirst();
+}
+
+function liveRows(db: Database, ownerId: string, collection: string) {
+  return db
+    .selectFrom("records")
+    .where("ownerId", "=", ownerId)
+    .where("collection", "=", collection)
+    .where("size", ">", 0);
+}
+
+type Derive = (id: string) => Content;
+
+async function deriveLaytimeIds(db: Database, ownerId: string, ids: string[]): Promise<Derive> {
+  const calculations = await liveRows(db, ownerId, "laytime")
+    .select(["id", "linkId"])
+    .where("linkId", "in", ids)
+    .orderBy("id")
+    .execute();
+  return (voyageId) => ({
+    laytimeIds: calculations.filter(({ linkId }) => linkId === voyageId).map(({ id }) => id),
+  });
+}
+
+async function deriveSortOrder(db: Database, ownerId: string): Promise<Derive> {
+  const likes = await liveRows(db, ownerId, "liked-ports").select("id").execute();
+  const order = await liveRows(db, ownerId, "liked-order").select("value").executeTakeFirst();
+  const ordered = orderLikes(
+    likes.map(({ id }) => id),
+    ((order && valueOf(order)?.portIds) ?? []) as string[],
+  );
+  return (id) => ({ userId: ownerId, sortOrder: ordered.indexOf(id) });
+}
+
+/** Rows of one owner and collection as REST shows them, with the fields that derive from others. */
+export async function flatten(db: Database, rows: StoredRecord[]): Promise<FlatRecord[]> {
+  const [first] = rows;
+  if (!first) return [];
+  const { ownerId, collection } = first;
+  const ids = rows.map(({ id }) => id);
+  let derive: Derive | undefined;
+  if (collection === "voyages") derive = await deriveLaytimeIds(db, ownerId, ids);
+  if (collection === "liked-ports") derive = await deriveSortOrder(db, ownerId);
+
+  return rows.map(({ id, version, value }) =>
+    value === null
+      ? { id, version, deleted: true }
+      : { ...valueOf({ value }), ...derive?.(id), id, ownerId, version },
+  );
+}
+
+/** A collection's records by id, a few at a time, since it may hold 50,000. */
+export async function* listRecords(
+  db: Database,
+  ownerId: string,
+  collection: string,
+): AsyncGenerator<FlatRecord[]> {
+  for (let after: string | undefined = ""; after !== undefined;) {
+    const rows: RecordRow[] = await liveRows(db, ownerId, collection)
+      .selectAll()
+      .where("id", ">", after)
+      .orderBy("id")
+      .limit(LIST_PAGE_ROWS)
+      .execute();
+    yield await flatten(db, rows);
+    after = rows[LIST_PAGE_ROWS - 1]?.id;
+  }
+}
