@@ -2,12 +2,17 @@
 import "@/platform/zones";
 import { Stack } from "expo-router";
 import { AppFrame } from "@/home/components/AppFrame";
+import { SyncGate } from "@/sync/components/SyncGate";
+import { useSyncLifecycle } from "@/sync/hooks/useSyncLifecycle";
 import { stackOptions } from "@/ui/navigation";
 
 export default function RootLayout() {
+  useSyncLifecycle();
   return (
     <AppFrame showTools>
-      <Stack screenOptions={stackOptions} />
+      <SyncGate>
+        <Stack screenOptions={stackOptions} />
+      </SyncGate>
     </AppFrame>
   );
 }

@@ -8,6 +8,7 @@ import * as z from "zod";
 import type { Context, Feature } from "../context";
 import type { Api } from "../http/api";
 import { validate } from "../http/refused";
+import { baseVersionOf } from "../records/versions";
 import { eraseFromBoard, exportBoard } from "./account";
 import { boardChanges } from "./changes";
 import { listRequests } from "./feed";
@@ -55,7 +56,7 @@ function requestRoutes(api: Api, context: Context) {
     { schema: { summary: "Edit my request or its status", params, body: requestEditSchema } },
     async (request, reply) => {
       const edit = { ...request.body, id: request.params.id };
-      const base = request.headers["if-match"]?.replace(/^W\/|"/g, "") ?? null;
+      const base = baseVersionOf(request);
       return answerWith(reply, await editRequest(context, request.memberId, edit, base));
     },
   );

@@ -4,6 +4,7 @@ import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardRoot } from "@/platform/keyboard";
+import { SyncBanner } from "@/sync/components/SyncBanner";
 import { DialogHost } from "@/ui/DialogHost";
 import { useIsDesk } from "@/ui/layout";
 import { themed, useTheme } from "@/ui/theme";
@@ -26,6 +27,7 @@ export function AppFrame({ showTools, children }: PropsWithChildren<{ showTools:
             <View role="main" style={styles.frame}>
               {children}
               <ReleaseBanner />
+              <SyncBanner />
             </View>
           </View>
           <ToastHost />
