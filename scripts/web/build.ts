@@ -18,6 +18,7 @@ const SOURCES = [
   "client/public",
   "client/app.config.ts",
   "client/metro.config.js",
+  "client/babel.config.js",
   "domain/src",
   "domain/data",
   "scripts/web",
@@ -48,7 +49,7 @@ async function writeServiceWorker(): Promise<void> {
     globDirectory: DIST,
     globPatterns: ["**/*"],
     // The default leaves out node_modules, a path that the icon font is exported under.
-    globIgnores: ["metadata.json"],
+    globIgnores: ["metadata.json", "**/sentry-*.js"],
     swDest: join(DIST, "sw.js"),
     maximumFileSizeToCacheInBytes: 32 * 1024 * 1024,
     dontCacheBustURLsMatching: /[-.][0-9a-f]{32}\./,

@@ -4,9 +4,14 @@ import { Stack } from "expo-router";
 import { AppFrame } from "@/home/components/AppFrame";
 import { SyncGate } from "@/sync/components/SyncGate";
 import { useSyncLifecycle } from "@/sync/hooks/useSyncLifecycle";
+import { CrashScreen } from "@/settings/components/CrashScreen";
+import { useCrashReports } from "@/settings/hooks/useCrashReports";
 import { stackOptions } from "@/ui/navigation";
 
+export const unstable_settings = { screenErrorBoundary: CrashScreen };
+
 export default function RootLayout() {
+  useCrashReports();
   useSyncLifecycle();
   return (
     <AppFrame showTools>
