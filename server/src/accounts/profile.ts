@@ -3,7 +3,7 @@ import type { Feature } from "../context";
 import type { Database } from "../database/tables";
 import { Refused } from "../http/refused";
 
-function findProfile(db: Database, memberId: string): Promise<Profile | undefined> {
+export function findProfile(db: Database, memberId: string): Promise<Profile | undefined> {
   return db.selectFrom("profiles").selectAll().where("id", "=", memberId).executeTakeFirst();
 }
 

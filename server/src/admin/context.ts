@@ -1,8 +1,8 @@
 import type { Command } from "commander";
-import { Server } from "socket.io";
 import type { Context } from "../context";
 import { openDatabase } from "../database/open";
 import { readSettings } from "../settings";
+import { createRelay } from "../sockets/relay";
 
 /** Adds a feature's commands to the operator's program. They are listed in commands.ts. */
 export type AddCommands = (program: Command) => void;
@@ -12,7 +12,9 @@ export async function withContext(work: (context: Context) => Promise<void>): Pr
   const settings = readSettings(process.env);
   const db = await openDatabase(settings);
   try {
-    await work({ db, settings, clock: Date.now, io: new Server() });
+    const { io, send } = createRelay(db);
+    await work({ db, settings, clock: Date.now, io });
+    await send(Date.now());
   } finally {
     await db.destroy();
   }

@@ -1,8 +1,11 @@
-import type { Migration } from "kysely";
+import { type Migration, sql } from "kysely";
+import { isSqlite } from "./sqlite";
 
 declare module "./tables" {
   interface Tables {
     rateLimits: { key: string; used: number; resetsAt: number };
+    /** Socket events from the operator's command, on their way to the running servers. */
+    relayedEvents: { position: number; event: string };
   }
 }
 
@@ -19,5 +22,16 @@ export const coreMigration: Migration = {
       .addColumn("used", "integer", (column) => column.notNull())
       .addColumn("resetsAt", "bigint", (column) => column.notNull())
       .execute();
+    await db.schema
+      .createTable("relayedEvents")
+      .addColumn("position", "bigint", (column) => column.primaryKey())
+      .addColumn("event", "text", (column) => column.notNull())
+      .execute();
+    if (!isSqlite(db)) {
+      // Without it, Socket.IO's adapter silently drops every event over 8 KB.
+      await sql`create table socket_io_attachments (
+        id bigserial primary key, created_at timestamptz default now(), payload bytea
+      )`.execute(db);
+    }
   },
 };

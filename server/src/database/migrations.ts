@@ -2,6 +2,7 @@ import type { Migration } from "kysely";
 import { accountsMigration } from "../accounts/tables";
 import { boardMigration } from "../requests/tables";
 import { recordsMigration } from "../records/tables";
+import { signInMigration } from "../sign-in/tables";
 import { coreMigration } from "./core-tables";
 
 /** Raised by each release that adds a migration. An older build refuses a newer database. */
@@ -11,6 +12,7 @@ export const STORED_FORMAT = 1;
 export const MIGRATIONS: Record<string, Migration> = {
   "001-core": coreMigration,
   "002-accounts": accountsMigration,
+  "003-sign-in": signInMigration,
 
   // Private records: 010
   "010-records": recordsMigration,

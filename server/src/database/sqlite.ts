@@ -64,6 +64,8 @@ export function openSqlite(source: string | BetterSqlite.Database): Database {
   // Anything less acknowledges a commit before it is on the disk.
   file.pragma("synchronous = FULL");
   file.pragma("foreign_keys = ON");
+  // What a member deletes is overwritten, not left in the file's free pages.
+  file.pragma("secure_delete = ON");
   return new Kysely<Tables>({ dialect: new Dialect(file) });
 }
 

@@ -8,8 +8,9 @@ import type {
 } from "fastify";
 import type * as z from "zod";
 import type { Authenticate } from "../accounts/authenticate";
-import type { Caller } from "../accounts/standing";
+import { type Caller, turnAway } from "../accounts/standing";
 import type { Context, Feature } from "../context";
+import { notFound } from "./errors";
 import { invalid } from "./refused";
 
 declare module "fastify" {
@@ -17,6 +18,8 @@ declare module "fastify" {
   interface FastifyRequest extends Caller {}
   interface FastifySchema {
     summary?: string;
+    /** Marks, in the OpenAPI document, a route that needs no token. */
+    isPublic?: boolean;
   }
 }
 
@@ -52,11 +55,16 @@ export async function serveApi(
   api.decorateRequest("signInId", "");
   api.addHook("onRequest", async (request, reply) => {
     reply.header("cache-control", "no-store");
+    if (!request.headers.authorization) throw turnAway("UNAUTHENTICATED");
+  });
+  // Once the body is in: over a slow link, an account can be deleted while it is still arriving.
+  api.addHook("preValidation", async (request) => {
     const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? "")?.[1];
     const { memberId, signInId } = await authenticate(token);
     request.memberId = memberId;
     request.signInId = signInId;
   });
+  api.setNotFoundHandler(notFound);
 
   for (const feature of features) await feature.routes?.(api, context);
 }

@@ -4,7 +4,7 @@ import { Refused } from "./refused";
 /** SQLite's and PostgreSQL's codes for a full disk. */
 const DISK_FULL_CODES = new Set(["SQLITE_FULL", "53100", "ENOSPC"]);
 
-function asRefused(error: FastifyError, request: FastifyRequest): Refused {
+export function asRefused(error: FastifyError, request: FastifyRequest): Refused {
   if (error instanceof Refused) return error;
   if (error.code === "FST_ERR_CTP_BODY_TOO_LARGE") {
     return new Refused(413, "BODY_TOO_LARGE", "The body is larger than the limit of 1 MB.");

@@ -1,28 +1,28 @@
-import { randomBytes } from "node:crypto";
-import { compactVerify, decodeJwt, SignJWT } from "jose";
+import { createPublicKey } from "node:crypto";
+import { compactVerify, decodeJwt } from "jose";
 import type { ReadToken, TokenClaims } from "../accounts/authenticate";
-import { settleInstall } from "../database/install";
-import type { Database } from "../database/tables";
+import type { Keys } from "./keys";
 
-export interface Tokens {
-  read: ReadToken;
-  sign(claims: TokenClaims): Promise<string>;
-}
+/** Tells an access token from an ID token, which the same key signs. */
+export const ACCESS_TOKEN_TYPE = "at+jwt";
 
-export async function openTokens(db: Database): Promise<Tokens> {
-  const key = Buffer.from(await settleInstall(db, "secret", randomBytes(32).toString("hex")));
-  return {
-    read: (token) =>
-      compactVerify(token, key).then(
-        () => {
-          const { sub, sid, exp } = decodeJwt<{ sub: string; sid: string; exp: number }>(token);
-          return { memberId: sub, signInId: sid, expiresAt: exp * 1000 };
-        },
-        () => null,
-      ),
-    sign: ({ memberId, signInId, expiresAt }) =>
-      new SignJWT({ sub: memberId, sid: signInId, exp: Math.floor(expiresAt / 1000) })
-        .setProtectedHeader({ alg: "HS256" })
-        .sign(key),
+const MAX_REMEMBERED_TOKENS = 10_000;
+
+/** Checks each token's signature once, since that costs more than the rest of a small call. */
+export function createTokenReader(keys: Keys): ReadToken {
+  const key = createPublicKey({ key: keys.publicKey, format: "jwk" });
+  const verified = new Map<string, TokenClaims>();
+
+  return async (token) => {
+    const known = verified.get(token);
+    if (known) return known;
+    const signed = await compactVerify(token, key, { algorithms: ["EdDSA"] }).catch(() => null);
+    if (signed?.protectedHeader.typ !== ACCESS_TOKEN_TYPE) return null;
+
+    const { sub, sid, exp } = decodeJwt<{ sub: string; sid: string; exp: number }>(token);
+    const claims = { memberId: sub, signInId: sid, expiresAt: exp * 1000 };
+    if (verified.size >= MAX_REMEMBERED_TOKENS) verified.clear();
+    verified.set(token, claims);
+    return claims;
   };
 }

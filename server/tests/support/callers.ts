@@ -1,11 +1,11 @@
 import type { ProfileInput } from "@maritime/domain/accounts/profile";
+import { SignJWT } from "jose";
 import { io, type Socket } from "socket.io-client";
 import type { Database } from "../../src/database/tables";
 import type { Settings } from "../../src/settings";
-import { openTokens } from "../../src/sign-in/tokens";
+import { openKeys } from "../../src/sign-in/keys";
+import { ACCESS_TOKEN_TYPE } from "../../src/sign-in/tokens";
 import { insertMember } from "./members";
-
-const TEN_YEARS_MS = 10 * 365 * 86_400_000;
 
 export interface Answer {
   status: number;
@@ -50,10 +50,14 @@ export type TestMember = ReturnType<typeof callerFor> & { id: string };
 
 /** Makes signed-in members, with real tokens, for any server that uses this database. */
 export async function memberMaker(db: Database, settings: Settings) {
-  const tokens = await openTokens(db);
+  const { privateKey } = await openKeys(db);
   return async (profile: Partial<ProfileInput> = {}): Promise<TestMember> => {
     const caller = await insertMember(db, profile);
-    const token = await tokens.sign({ ...caller, expiresAt: Date.now() + TEN_YEARS_MS });
+    const token = await new SignJWT({ sub: caller.memberId, sid: caller.signInId })
+      .setProtectedHeader({ alg: "EdDSA", typ: ACCESS_TOKEN_TYPE })
+      .setIssuedAt()
+      .setExpirationTime("10y")
+      .sign(privateKey);
     return { id: caller.memberId, ...callerFor(settings.PUBLIC_URL, token) };
   };
 }

@@ -55,11 +55,12 @@ export async function startTestServer(
   options: TestServerOptions = {},
 ) {
   const { environment, settings, remove } = await newInstall(database, options.environment);
-  const { http, context, close } = await startServer(settings, options.clock);
+  const { http, context, routes, close } = await startServer(settings, options.clock);
   return {
     ...context,
     http,
     context,
+    routes,
     environment,
     url: settings.PUBLIC_URL,
     member: await memberMaker(context.db, settings),
