@@ -1,4 +1,9 @@
-import type { FastifyError, FastifyInstance, FastifyServerOptions } from "fastify";
+import {
+  type FastifyError,
+  type FastifyInstance,
+  type FastifyServerOptions,
+  LogController,
+} from "fastify";
 import type { Settings } from "../settings";
 
 /** JSON.parse, and PostgreSQL in its class 22, quote the value that they could not read. */
@@ -20,7 +25,7 @@ function describeError(error: FastifyError) {
 export function loggerOptions(settings: Settings): FastifyServerOptions {
   return {
     // Fastify's own lines hold the query, where sign-in codes, links' tokens and searches are.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     logger: {
       level: settings.LOG_LEVEL,
       serializers: { err: describeError, req: ({ method }) => ({ method }) },
