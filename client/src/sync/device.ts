@@ -6,6 +6,7 @@ import { type AccountRef, isSameAccount } from "@/session/state";
 import { Engine, type EngineParts } from "@/sync/engine/engine";
 import type { LinkState } from "@/sync/engine/loop";
 import { NewerFormatError } from "@/sync/engine/rowFormat";
+import { findEarlierAccounts } from "./leftovers";
 import { sendAs } from "./transport";
 
 export interface SyncStatus extends Omit<LinkState, "online"> {
@@ -19,6 +20,8 @@ export interface SyncStatus extends Omit<LinkState, "online"> {
   attentionCount: number;
   /** Stored rows that could not be read, and were set aside. */
   setAsideCount: number;
+  /** Accounts with this member's address whose records are still on the device. */
+  earlierAccounts: AccountRef[];
 }
 
 export type LandedWrite =
@@ -39,6 +42,7 @@ const NOT_OPEN: SyncStatus = {
   pendingCount: 0,
   attentionCount: 0,
   setAsideCount: 0,
+  earlierAccounts: [],
 };
 
 /** Keeps one engine open, that of the session's account. There is no React Native in it. */
@@ -76,7 +80,6 @@ export class DeviceSync {
   async load(): Promise<void> {
     const { engine } = this;
     if (!engine) return;
-    const { email } = this.parts.session.state;
     try {
       await engine.load();
     } catch (error) {
@@ -87,16 +90,19 @@ export class DeviceSync {
       return this.report(engine, { loadFailure });
     }
     this.report(engine, { ready: true, loadFailure: null });
-    if (this.engine !== engine) return;
-    await Promise.allSettled([
-      this.countSetAside(engine),
-      this.parts.storage.set(engine.keys.owner, email ?? this.parts.session.state.email ?? ""),
-    ]);
+    await this.findLeftovers(engine).catch(() => {});
   }
 
-  async countSetAside(engine: Engine): Promise<void> {
-    const entries = await this.parts.storage.entries(engine.keys.aside);
-    this.report(engine, { setAsideCount: entries.length });
+  /** Looks for what the device holds besides the open account's readable rows. */
+  async findLeftovers(engine: Engine): Promise<void> {
+    const { storage, session } = this.parts;
+    const setAsideCount = (await storage.entries(engine.keys.aside)).length;
+    const { email } = session.state;
+    this.report(engine, { setAsideCount });
+    if (this.engine !== engine || !email) return;
+    await storage.set(engine.keys.owner, email);
+    const earlierAccounts = await findEarlierAccounts(storage, engine.account, email);
+    this.report(engine, { earlierAccounts });
   }
 
   /** Signs out. Unsent changes stay under their account, and the rest leaves the device. */
@@ -124,7 +130,7 @@ export class DeviceSync {
         }
       },
       onLink: (link) => this.report(engine, { ...link, online: link.online !== false }),
-      onSetAside: () => void this.countSetAside(engine).catch(() => {}),
+      onSetAside: () => void this.findLeftovers(engine).catch(() => {}),
     });
     return engine;
   }
@@ -146,7 +152,7 @@ export class DeviceSync {
     const notify = () => this.listeners.forEach((listener) => listener());
     this.engine?.close();
     this.engine = engine;
-    Object.assign(this.status, NOT_OPEN);
+    Object.assign(this.status, NOT_OPEN, { earlierAccounts: [] });
     engine?.index.subscribe(() => {
       const { draftCount, problemCount } = engine.index;
       this.report(engine, {

@@ -3,13 +3,14 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSession } from "@/session/hooks/useSession";
 import { session } from "@/session/session";
-import type { SyncStatus } from "@/sync/device";
 import { useSyncStatus } from "@/sync/hooks/useSyncStatus";
 import { counted, plain } from "@/ui/format";
 import { Icon, type IconName } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { themed } from "@/ui/theme";
 import { Touch } from "@/ui/Touch";
+
+type Status = ReturnType<typeof useSyncStatus>;
 
 interface Line {
   icon: IconName;
@@ -20,7 +21,7 @@ interface Line {
 
 const openAttention = () => router.push("/attention");
 
-function linkLine(status: SyncStatus, hasToken: boolean): Line | null {
+function linkLine(status: Status, hasToken: boolean): Line | null {
   const { online, pendingCount, progress, turnedAway, storageFailed } = status;
   const waiting = pendingCount > 0 ? ` · ${counted(pendingCount, "change")} waiting to send` : "";
   if (!hasToken) {
@@ -36,8 +37,9 @@ function linkLine(status: SyncStatus, hasToken: boolean): Line | null {
   return { icon: "sync", text: `Syncing ${plain(progress.done)} of ${plain(progress.total)}` };
 }
 
-function attentionLine({ attentionCount, setAsideCount }: SyncStatus): Line | null {
-  const count = attentionCount + setAsideCount;
+function attentionLine(status: Status): Line | null {
+  const count =
+    status.attentionCount + Math.min(status.setAsideCount, 1) + status.earlierAccounts.length;
   const text = counted(count, "needs attention", "need attention");
   return count > 0
     ? { icon: "error-outline", text, isWarning: true, onPress: openAttention }

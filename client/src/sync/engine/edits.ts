@@ -2,8 +2,9 @@ import { type Collection, COLLECTIONS } from "@maritime/domain/records/collectio
 import { type Content, contentOf, MAX_RECORD_BYTES } from "@maritime/domain/records/wire";
 import { messageSchema } from "@maritime/domain/requests/message";
 import { requestSchema } from "@maritime/domain/requests/request";
-import { type BoardKind, isBoardKind, type Row, type RowName, shownBase } from "./row";
+import { type BoardKind, isBoardKind, type Row, type RowName, shownBase, shownValue } from "./row";
 import { NewerFormatError } from "./rowFormat";
+import { byQueue } from "./rowIndex";
 import type { RowChange, RowStore } from "./rowStore";
 import { discarded, edited, rebased, retried } from "./transitions";
 
@@ -92,6 +93,16 @@ export class Edits {
   async keepBoth(kind: Collection, id: string, copy: Content): Promise<void> {
     await this.save(kind, [{ value: copy, base: { version: null } }]);
     await this.discard({ kind, id });
+  }
+
+  /** Takes over another account's rows as new drafts. One that this account holds too is flagged. */
+  async adopt(rows: readonly Row[]): Promise<void> {
+    const changes = [...rows].sort(byQueue).flatMap((from) => {
+      const value = shownValue(from);
+      const apply = (row: Row) => (row.draft ? row : this.edit(row, value, { version: null }));
+      return value ? [{ kind: from.kind, id: from.id, apply }] : [];
+    });
+    await this.apply(changes);
   }
 
   private edit(row: Row, value: Content | null, base: EditBase): Row {
