@@ -3,6 +3,7 @@ import type { Feature } from "./context";
 import { recordsFeature } from "./records/feature";
 import { moderationFeature } from "./requests/moderation";
 import { requestsFeature } from "./requests/routes";
+import { portsFeature } from "./ports/feature";
 
 export const FEATURES: Feature[] = [
   // Accounts
@@ -16,4 +17,5 @@ export const FEATURES: Feature[] = [
   moderationFeature,
 
   // Ports
+  portsFeature,
 ];

@@ -43,6 +43,10 @@ const schema = z.object({
   SUPPORT_EMAIL: z.email("must be an e-mail address").optional(),
   SIGN_INS_PER_HOUR: whole(1, 1e9).default(2000),
 
+  WEATHER_URL: z
+    .url({ protocol: /^https?$/, error: "must be the address of your Open-Meteo server" })
+    .optional(),
+
   POSTS_PER_HOUR: whole(1, 1e9).default(30),
   MESSAGES_PER_HOUR: whole(1, 1e9).default(300),
 });

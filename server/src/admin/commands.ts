@@ -1,6 +1,7 @@
 import { moderationCommands } from "../requests/commands";
 import type { AddCommands } from "./context";
 import { serveCommand } from "./serve";
+import { importPortsCommand } from "../ports/import/command";
 
 export const COMMANDS: AddCommands[] = [
   // The install
@@ -10,4 +11,5 @@ export const COMMANDS: AddCommands[] = [
   moderationCommands,
 
   // Ports
+  importPortsCommand,
 ];

@@ -4,6 +4,7 @@ import { boardMigration } from "../requests/tables";
 import { recordsMigration } from "../records/tables";
 import { signInMigration } from "../sign-in/tables";
 import { coreMigration } from "./core-tables";
+import { portsMigration } from "../ports/tables";
 
 /** Raised by each release that adds a migration. An older build refuses a newer database. */
 export const STORED_FORMAT = 1;
@@ -21,4 +22,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "020-board": boardMigration,
 
   // Ports: 030
+  "030-ports": portsMigration,
 };

@@ -1,0 +1,123 @@
+import type { PortFacts } from "@maritime/domain/ports/port";
+import { rateSafety, type Shelter, SHELTER_SCORES } from "@maritime/domain/ports/safety";
+import { type Cells, DEEPEST_DRAFT_M, type Range, yesOrNo } from "./sheet";
+
+export const DRAFT = "Maximum Vessel Draft (m)";
+const LENGTH = "Maximum Vessel Length (m)";
+const BEAM = "Maximum Vessel Beam (m)";
+const OFFSHORE_DRAFT = "Offshore Maximum Vessel Draft (m)";
+const OFFSHORE_LENGTH = "Offshore Maximum Vessel Length (m)";
+const TIDAL_RANGE = "Tidal Range (m)";
+const SHELTER = "Shelter Afforded";
+const FUEL_OIL = "Supplies - Fuel Oil";
+const DIESEL = "Supplies - Diesel Oil";
+const VTS = "Vessel Traffic Service";
+const MEDICAL = "Medical Facilities";
+const OVERHEAD = "Overhead Limits";
+const COMPULSORY = "Pilotage - Compulsory";
+const PILOTS = "Pilotage - Available";
+const TUGS = "Tugs - Assistance";
+
+const METRES: Range = { min: 0, max: 999 };
+
+/** The depth columns are not read: they are coarse bands, and a depth is not a draft limit. */
+export const FACT_RANGES: Record<string, Range> = Object.fromEntries(
+  [DRAFT, LENGTH, BEAM, OFFSHORE_DRAFT, OFFSHORE_LENGTH, TIDAL_RANGE].map((name) => [name, METRES]),
+);
+
+/** The first three count in the safety rating. "Other" is true of nearly every port. */
+const RESTRICTIONS = {
+  "Entrance Restriction - Tide": "tide",
+  "Entrance Restriction - Heavy Swell": "heavy swell",
+  "Entrance Restriction - Ice": "ice",
+  "Entrance Restriction - Other": "causes that the index does not name",
+};
+
+const SERVICES = {
+  [PILOTS]: "Pilotage",
+  [TUGS]: "Tugs",
+  "Tugs - Salvage": "Salvage tugs",
+  [VTS]: "Vessel traffic service",
+  [FUEL_OIL]: "Fuel oil",
+  [DIESEL]: "Diesel oil",
+  "Supplies - Potable Water": "Fresh water",
+  "Supplies - Provisions": "Provisions",
+  "Supplies - Deck": "Deck stores",
+  "Supplies - Engine": "Engine stores",
+  [MEDICAL]: "Medical",
+  "Garbage Disposal": "Garbage disposal",
+  "Dirty Ballast Disposal": "Dirty ballast disposal",
+  "Services - Longshoremen": "Stevedores",
+  "Services - Electrical Repair": "Electrical repair",
+  "Services - Navigation Equipment": "Navigation equipment",
+  "Services - Diving": "Diving",
+  "Services - Ice Breaking": "Icebreaking",
+};
+
+/** Columns that hold a grade, such as "Major" or "Small". */
+const GRADED_SERVICES = ["Repairs", "Dry Dock"];
+
+export const FACT_HEADINGS = [
+  ...new Set([
+    ...Object.keys({ ...FACT_RANGES, ...RESTRICTIONS, ...SERVICES }),
+    ...GRADED_SERVICES,
+    SHELTER,
+    OVERHEAD,
+    COMPULSORY,
+  ]),
+];
+
+/** What a row of the World Port Index says, in which zero means unknown. */
+export function indexFacts(cells: Cells, remark: (message: string) => void): Partial<PortFacts> {
+  const said = (heading: string): boolean | null => yesOrNo(cells, heading);
+  const metres = (heading: string): number | null => cells.figure(heading) || null;
+  function draft(heading: string): number | null {
+    const value = metres(heading);
+    if (value === null || value <= DEEPEST_DRAFT_M) return value;
+    remark(`${heading} is ${value}, deeper than any ship draws, so it is left unknown.`);
+    return null;
+  }
+
+  const restrictions = Object.keys(RESTRICTIONS).map(said);
+  const causes = Object.values(RESTRICTIONS).filter((_, index) => restrictions[index]);
+  const figures = {
+    "Maximum beam": metres(BEAM),
+    "Maximum draft offshore": draft(OFFSHORE_DRAFT),
+    "Maximum length offshore": metres(OFFSHORE_LENGTH),
+    "Tidal range": metres(TIDAL_RANGE),
+  };
+  const draftNotes = [
+    causes.length > 0 && `Entrance restricted by ${new Intl.ListFormat("en-GB").format(causes)}.`,
+    said(OVERHEAD) && "Overhead limits apply.",
+    said(COMPULSORY) && "Pilotage is compulsory.",
+    ...Object.entries(figures).map(([name, value]) => value !== null && `${name} ${value} m.`),
+  ].filter((note) => typeof note === "string");
+
+  const services = [
+    ...Object.entries(SERVICES).flatMap(([heading, name]) => (said(heading) ? [name] : [])),
+    ...GRADED_SERVICES.flatMap((heading) => {
+      const grade = cells.text(heading).toLowerCase().slice(0, 40);
+      const name = heading.replace("Dock", "dock");
+      return grade === "" || grade === "none" ? [] : [`${name} (${grade})`];
+    }),
+  ];
+
+  const shelter = cells.text(SHELTER).toLowerCase();
+  const fuels = [said(FUEL_OIL), said(DIESEL)];
+  const facts = {
+    draftMaxM: draft(DRAFT),
+    loaMaxM: metres(LENGTH),
+    draftNotes: draftNotes.length > 0 ? draftNotes : null,
+    services: services.length > 0 ? services : null,
+    sellsFuel: fuels.includes(true) || (fuels.includes(null) ? null : false),
+    safetyRating: rateSafety({
+      shelter: Object.hasOwn(SHELTER_SCORES, shelter) ? (shelter as Shelter) : null,
+      restrictions: restrictions.slice(0, 3),
+      pilotage: said(COMPULSORY) || said(PILOTS),
+      tugs: said(TUGS),
+      trafficService: said(VTS),
+      medical: said(MEDICAL),
+    }),
+  };
+  return Object.fromEntries(Object.entries(facts).filter(([, value]) => value !== null));
+}
