@@ -1,6 +1,8 @@
 import { laytimeCase } from "./tools/laytime";
 import { bunkerCase } from "./tools/bunker";
+import { descriptionCase } from "./tools/description";
 import { estimateCase } from "./tools/estimate";
+import { fleetImportCase } from "./tools/fleetImport";
 import { stowageCase } from "./tools/stowage";
 
 /**
@@ -17,4 +19,6 @@ export const ADAPTERS: Record<string, ((input: never) => unknown) | undefined> =
   laytime: laytimeCase,
 
   // Reading a fleet
+  description: descriptionCase,
+  fleetImport: fleetImportCase,
 };

@@ -1,0 +1,123 @@
+import { roundTo } from "../../numbers/round";
+import type { FigureName } from "../figures";
+import { isInPort, type Entry } from "./duties";
+import {
+  ask,
+  choiceOf,
+  combine,
+  cover,
+  distinct,
+  settle,
+  type Choice,
+  type Finding,
+  type Reading,
+} from "./findings";
+import { is, type Token } from "./tokens";
+
+const CONDITIONS = [
+  { duty: "laden", speed: "ladenKts", burn: "ifoSeaLadenTpd" },
+  { duty: "ballast", speed: "ballastKts", burn: "ifoSeaBallastTpd" },
+] as const;
+
+type Condition = (typeof CONDITIONS)[number];
+
+/** More than this a day is never the generators alone. */
+const MAX_GENERATOR_TPD = 6;
+/** Less than this a day is never a main engine. */
+const MIN_MAIN_ENGINE_TPD = 2;
+
+export function findingOf(figure: FigureName, { value, start, end }: Entry): Finding {
+  return { figure, value, start, end };
+}
+
+interface Roles {
+  speeds: Entry[];
+  mainBurns: Entry[];
+  /** IFO that the generators burn on top of the main engine's. */
+  addedIfo: Entry[];
+  generatorMgo: Entry[];
+}
+
+function sortByRole(sets: Entry[][]): Roles {
+  const entries = sets.flat().filter(({ duty }) => !isInPort(duty));
+  const burns = entries.filter(({ kind, fuel }) => kind === "burn" && fuel !== "otherFuel");
+  const ifo = burns.filter(({ fuel }) => fuel !== "mgo");
+  const largest = ifo.reduce((most, { value }) => Math.max(most, value), 0);
+  const isMain = ({ value }: Entry) =>
+    value >= MIN_MAIN_ENGINE_TPD && (value > MAX_GENERATOR_TPD || value > largest / 3);
+  const mainBurns = ifo.filter(isMain);
+
+  // A ship with no IFO runs her main engine on MGO, and that figure is not the generators'.
+  const mgoLimit =
+    mainBurns.length > 0 ? Math.min(MAX_GENERATOR_TPD, largest / 2) : MIN_MAIN_ENGINE_TPD;
+  const burnsOnlyMgo = (set: Entry[]) =>
+    set.some(({ fuel, value }) => fuel === "mgo" && value > mgoLimit) &&
+    set.every(({ kind, fuel }) => kind === "speed" || fuel === "mgo");
+  const alternatives = new Set(mainBurns.length > 0 ? sets.filter(burnsOnlyMgo).flat() : []);
+  return {
+    speeds: entries.filter((entry) => entry.kind === "speed" && !alternatives.has(entry)),
+    mainBurns,
+    addedIfo: ifo.filter(
+      (entry) => entry.fuel === "ifo" && entry.duty && entry.value > 0 && !isMain(entry),
+    ),
+    generatorMgo: burns.filter(
+      ({ fuel, duty, value }) => fuel === "mgo" && duty && value <= mgoLimit,
+    ),
+  };
+}
+
+/** Each speed with the burn that goes with it, in the order of the text. */
+function choicesOf(speeds: Entry[], burns: Entry[], condition: Condition): Choice[] {
+  return Array.from({ length: Math.max(speeds.length, burns.length) }, (_, place) => {
+    const speed = speeds[speeds.length === 1 ? 0 : place];
+    const burn = burns[burns.length === 1 && burns[0]?.start === speed?.start ? 0 : place];
+    const findings = [
+      ...(speed ? [findingOf(condition.speed, speed)] : []),
+      ...(burn ? [findingOf(condition.burn, burn)] : []),
+    ];
+    return { label: (speed ?? burn)?.mode ?? null, findings };
+  });
+}
+
+function settleBurn(burns: Entry[], addedIfo: Entry[], { burn, duty }: Condition): Reading {
+  const reading = settle(burns.map((entry) => findingOf(burn, entry)));
+  const [main] = reading.findings;
+  const added = addedIfo.find((entry) => entry.duty === duty) ?? addedIfo[0];
+  if (!main || !added) return reading;
+  const total = { ...main, ...cover(main, added), value: roundTo(main.value + added.value, 3) };
+  return ask(`IFO at sea, ${duty}: should the second figure be added?`, [
+    choiceOf(total, "Both together"),
+    choiceOf(main, "Main engine only"),
+  ]);
+}
+
+function readCondition({ speeds, mainBurns, addedIfo }: Roles, condition: Condition): Reading {
+  const own = (entries: Entry[]) => entries.filter(({ duty }) => duty === condition.duty);
+  const loose = (entries: Entry[]) => entries.filter(({ duty }) => duty === "sea" || duty === null);
+  const named = choicesOf(own(speeds), own(mainBurns), condition);
+  const unnamed = choicesOf(loose(speeds), loose(mainBurns), condition);
+  const rivals = unnamed.filter(({ findings }) => findings.length === 2);
+  const prompt = `Which ${condition.duty} speed and consumption apply?`;
+
+  const ownSpeeds = settle(own(speeds).map((entry) => findingOf(condition.speed, entry)));
+  if (named.length === 0) return ask(prompt, unnamed);
+  if (ownSpeeds.questions.length > 0 || distinct([...named.slice(0, 1), ...rivals]).length > 1) {
+    return ask(prompt, [...named, ...rivals]);
+  }
+  if (own(mainBurns).length > 0)
+    return combine([ownSpeeds, settleBurn(own(mainBurns), addedIfo, condition)]);
+  const burns = loose(mainBurns).map((entry) => choiceOf(findingOf(condition.burn, entry)));
+  return combine([ownSpeeds, ask(`Is this the ${condition.duty} consumption?`, burns)]);
+}
+
+/** Speeds and burns at sea. Of two sets, such as full and eco, neither is chosen for the user. */
+export function readAtSea(tokens: Token[], sets: Entry[][]): Reading {
+  const roles = sortByRole(sets);
+  const noDiesel = tokens
+    .filter((token) => is(token, "noDiesel"))
+    .map(({ start, end }): Finding => ({ figure: "mgoSeaTpd", value: 0, start, end }));
+  return combine([
+    ...CONDITIONS.map((condition) => readCondition(roles, condition)),
+    settle([...roles.generatorMgo.map((entry) => findingOf("mgoSeaTpd", entry)), ...noDiesel]),
+  ]);
+}

@@ -1,0 +1,133 @@
+import { formatPlain } from "../../numbers/format";
+import type { Figures } from "../figures";
+import { isImoNumber } from "../imo";
+import { readAtSea } from "./atSea";
+import { readCapacity } from "./capacity";
+import { assignDuties } from "./duties";
+import { combine, cover, settle, type Reading, type Span } from "./findings";
+import { readInPort } from "./inPort";
+import { claimNumbers, type Claim } from "./labels";
+import { readLoadLine } from "./loadLine";
+import { measure } from "./measure";
+import { findNames, guessName, type Naming } from "./names";
+import { findRates } from "./rates";
+import { tokenize, type Token } from "./tokens";
+
+export const MAX_DESCRIPTION_LENGTH = 20_000;
+
+export interface Quoted extends Span {
+  text: string;
+}
+
+/** What a text says of one ship. */
+export interface Description extends Reading {
+  name: Quoted | null;
+  imo: Quoted | null;
+  /** What was seen and left out, and why. */
+  notes: string[];
+}
+
+export type Descriptions =
+  | { ships: Description[]; refusal: null }
+  | { ships: []; refusal: { code: "TOO_LONG"; message: string } };
+
+/** The choice made for each question, by its place: an index, or null for "leave blank". */
+export type Answers = Record<number, number | null>;
+
+function readImo(tokens: Token[], claims: Claim[]): Pick<Description, "imo" | "notes"> {
+  const mentions = claims
+    .filter(({ particular }) => particular === "imo")
+    .map(({ label, number }) => ({
+      text: tokens[number]?.text.replace(/\D/g, "") ?? "",
+      ...cover(tokens[label] as Token, tokens[number] as Token),
+    }));
+  const [first] = mentions;
+  if (!first) return { imo: null, notes: [] };
+  if (mentions.some(({ text }) => text !== first.text)) {
+    return { imo: null, notes: ["The text has more than one IMO number, so none is taken."] };
+  }
+  if (isImoNumber(first.text)) return { imo: first, notes: [] };
+  return { imo: null, notes: [`IMO ${first.text} is left out: its check digit does not match.`] };
+}
+
+function describe(tokens: Token[], name: Quoted | null): Description {
+  const { claims, ...loadLine } = readLoadLine(tokens, claimNumbers(tokens));
+  const dwt = loadLine.findings.find(({ figure }) => figure === "dwt")?.value ?? null;
+  const single = (particular: Claim["particular"], figure: "loaM" | "constantsT") =>
+    settle(
+      claims
+        .filter((claim) => claim.particular === particular)
+        .map((claim) => measure(tokens, claim, figure).finding),
+    );
+
+  const claimed = new Set(claims.flatMap(({ label, number }) => [label, number]));
+  const sets = assignDuties(tokens, findRates(tokens, claimed), claimed);
+  const reading = combine([
+    loadLine,
+    single("constants", "constantsT"),
+    readCapacity(tokens, claims, dwt),
+    single("loa", "loaM"),
+    readAtSea(tokens, sets),
+    readInPort(sets),
+  ]);
+  return { name, ...readImo(tokens, claims), ...reading };
+}
+
+/** Hides the names, since a ship may be called "Summer Sky" or "Port Alice". */
+function withoutNames(tokens: Token[], names: Naming[]): Token[] {
+  const hidden = [...tokens];
+  for (const { first, last } of names) {
+    for (let index = first; index <= last; index++) {
+      hidden[index] = { ...(tokens[index] as Token), text: "", terms: ["word"], readings: [] };
+    }
+  }
+  return hidden;
+}
+
+function hasFigures({ findings, questions, imo }: Description): boolean {
+  return findings.length + questions.length > 0 || imo !== null;
+}
+
+/**
+ * Reads a broker's text by rules. A position list gives one description for each ship that it
+ * names; a text with nothing of ours in it gives none.
+ */
+export function readDescriptions(source: string): Descriptions {
+  if (source.length > MAX_DESCRIPTION_LENGTH) {
+    const [length, limit] = [source.length, MAX_DESCRIPTION_LENGTH].map((count) =>
+      formatPlain(count),
+    );
+    const message = `This text has ${length} characters, and the limit is ${limit}. Paste only the vessel's description.`;
+    return { ships: [], refusal: { code: "TOO_LONG", message } };
+  }
+  const written = tokenize(source);
+  const names = findNames(source, written);
+  const tokens = withoutNames(written, names);
+  const quote = (naming: Naming | null | undefined) =>
+    naming ? { text: naming.text, start: naming.start, end: naming.end } : null;
+
+  const starts = names.filter(
+    ({ text }, place) => text.toLowerCase() !== names[place - 1]?.text.toLowerCase(),
+  );
+  const listed = (starts.length > 1 ? starts : [])
+    .map((naming, place) =>
+      describe(tokens.slice(naming.first, starts[place + 1]?.first), quote(naming)),
+    )
+    .filter(hasFigures);
+  if (listed.length > 1) return { ships: listed, refusal: null };
+
+  const only = describe(tokens, listed[0]?.name ?? quote(names[0] ?? guessName(source, written)));
+  return { ships: hasFigures(only) ? [only] : [], refusal: null };
+}
+
+/** The figures that a description gives once its questions have been answered, or left. */
+export function figuresOf(
+  { findings, questions }: Reading,
+  answers: Answers = {},
+): Partial<Figures> {
+  const chosen = questions.flatMap(({ choices, preselected }, place) => {
+    const answer = answers[place];
+    return choices[(answer === undefined ? preselected : answer) ?? -1]?.findings ?? [];
+  });
+  return Object.fromEntries([...findings, ...chosen].map(({ figure, value }) => [figure, value]));
+}

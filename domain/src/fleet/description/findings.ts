@@ -1,0 +1,85 @@
+import { VESSEL_FIGURES, type FigureName } from "../figures";
+
+/** A stretch of the pasted text, as offsets into it. */
+export interface Span {
+  start: number;
+  end: number;
+}
+
+/** A figure, with the words that it came from. */
+export interface Finding extends Span {
+  figure: FigureName;
+  value: number;
+}
+
+/** One answer to a question. A speed and its consumption are chosen together. */
+export interface Choice {
+  /** What the text calls it, such as "Eco" or "Working". */
+  label: string | null;
+  findings: Finding[];
+}
+
+export interface Question {
+  prompt: string;
+  choices: Choice[];
+  /** The choice that is filled in without asking, where the trade has a clear default. */
+  preselected: number | null;
+}
+
+export interface Reading {
+  /** The figures that the text states once and plainly. */
+  findings: Finding[];
+  questions: Question[];
+}
+
+/** More choices than this are no help, and a long text could hold hundreds. */
+const MAX_CHOICES = 8;
+
+export const NOTHING: Reading = { findings: [], questions: [] };
+
+export function cover(...spans: Span[]): Span {
+  return {
+    start: Math.min(...spans.map(({ start }) => start)),
+    end: Math.max(...spans.map(({ end }) => end)),
+  };
+}
+
+export function combine(readings: Reading[]): Reading {
+  return {
+    findings: readings.flatMap(({ findings }) => findings),
+    questions: readings.flatMap(({ questions }) => questions),
+  };
+}
+
+/** Keeps the first of the choices that give the same figures. */
+export function distinct(choices: Choice[]): Choice[] {
+  const seen = new Set<string>();
+  return choices.filter(({ findings }) => {
+    const key = findings.map(({ figure, value }) => `${figure}=${value}`).join();
+    return !seen.has(key) && seen.add(key);
+  });
+}
+
+export function ask(prompt: string, choices: Choice[], preselected: number | null = null): Reading {
+  if (choices.length === 0) return NOTHING;
+  const offered = distinct(choices).slice(0, MAX_CHOICES);
+  return { findings: [], questions: [{ prompt, choices: offered, preselected }] };
+}
+
+export function choiceOf(finding: Finding, label: string | null = null): Choice {
+  return { label, findings: [finding] };
+}
+
+/** Fills in a figure when every mention of it agrees, and asks when they differ. */
+export function settle(mentions: Finding[]): Reading {
+  const [first] = mentions;
+  if (!first) return NOTHING;
+  if (mentions.every(({ value }) => value === first.value)) {
+    return { findings: [first], questions: [] };
+  }
+  const prompt = `${VESSEL_FIGURES[first.figure].label}: which figure applies?`;
+  return ask(
+    prompt,
+    mentions.map((mention) => choiceOf(mention)),
+  );
+}

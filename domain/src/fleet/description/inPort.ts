@@ -1,0 +1,67 @@
+import { VESSEL_FIGURES } from "../figures";
+import { findingOf } from "./atSea";
+import { isInPort, type Duty, type Entry } from "./duties";
+import { ask, choiceOf, combine, settle, type Reading } from "./findings";
+
+const LABELS: Partial<Record<Duty, string>> = {
+  working: "Working",
+  idle: "Idle",
+  loading: "Loading",
+  discharging: "Discharging",
+};
+/** Only a tanker's pumps burn more than this in port. */
+const MAX_PORT_TPD = 20;
+
+function settleFuel(
+  figure: "ifoPortTpd" | "mgoPortTpd",
+  entries: Entry[],
+  canWork: boolean,
+): Reading {
+  const working = entries.filter(({ duty }) => duty === "working");
+  const others = entries.filter(({ duty }) => duty !== "working");
+  const isPlain = others.every(({ duty }) => duty === "port" || (duty === "idle" && !canWork));
+  const agreed = settle(entries.map((entry) => findingOf(figure, entry)));
+  if (agreed.questions.length === 0 && (isPlain || working.length > 0 || entries.length > 1))
+    return agreed;
+
+  // A port stay is mostly spent working cargo, so that figure is the default.
+  const hasDefault = new Set(working.map(({ value }) => value)).size === 1;
+  return ask(
+    `${VESSEL_FIGURES[figure].label}: which figure applies?`,
+    [...working, ...others].map((entry) =>
+      choiceOf(findingOf(figure, entry), LABELS[entry.duty ?? "port"] ?? null),
+    ),
+    hasDefault ? 0 : null,
+  );
+}
+
+/** The daily burn in port, for each fuel. */
+export function readInPort(sets: Entry[][]): Reading {
+  const burns = sets.flat().filter(({ kind }) => kind === "burn");
+  const entries = burns.filter(
+    ({ duty, value }) => isInPort(duty) && (duty === "discharging" || value <= MAX_PORT_TPD),
+  );
+  const fuels = new Set(entries.map(({ fuel }) => fuel));
+  // "Idle 2.5 / working 4.5 mt MGO" names its fuel once; "3 mt + 0.1 MGO" leaves IFO unsaid.
+  const dutiesOfMgo = new Set(entries.filter(({ fuel }) => fuel === "mgo").map(({ duty }) => duty));
+  const largestMgo = entries.reduce(
+    (most, { fuel, value }) => (fuel === "mgo" ? Math.max(most, value) : most),
+    0,
+  );
+  const allMgo = fuels.has("mgo")
+    ? !fuels.has("ifo") &&
+      entries.every(
+        ({ fuel, duty, value }) => fuel || (!dutiesOfMgo.has(duty) && value < largestMgo * 4),
+      )
+    : !fuels.has("ifo") &&
+      burns.some(({ fuel }) => fuel === "mgo") &&
+      burns.every(({ fuel, duty }) => fuel === "mgo" || isInPort(duty));
+  const of = (wanted: string) =>
+    entries.filter(({ fuel }) => (fuel ?? (allMgo ? "mgo" : "ifo")) === wanted);
+
+  const canWork = entries.some(({ duty }) => duty !== "idle" && duty !== "port");
+  return combine([
+    settleFuel("ifoPortTpd", of("ifo"), canWork),
+    settleFuel("mgoPortTpd", of("mgo"), canWork),
+  ]);
+}

@@ -1,0 +1,236 @@
+import { roundTo } from "../../numbers/round";
+import { ask, choiceOf, combine, settle, type Finding, type Reading } from "./findings";
+import { looksLikeYear, valueAs, type Claim } from "./labels";
+import { measure } from "./measure";
+import { at, bond, indexesWhere, pairUp, skip, type Stretch } from "./pairing";
+import { is, numberRun, type Token } from "./tokens";
+
+const TONNES_PER_LONG_TON = 1.0160469088;
+
+/** A deadweight, a draft, or the two together, and the load line that they are given for. */
+interface LoadLine extends Stretch {
+  claims: Claim[];
+  season: "summer" | "other" | null;
+}
+
+const isSeason = (token: Token | undefined) => is(token, "summer", "otherLoadLine");
+const isLoad = ({ particular }: Claim) => particular === "dwt" || particular === "draft";
+
+/** Figures that no label names: the draft in "58,328 DWT on 12.8 m", and both after "Summer". */
+function claimUnlabelled(tokens: Token[], claims: Claim[]): Claim[] {
+  const claimed = new Map(claims.map((claim) => [claim.number, claim.particular]));
+  const found: Claim[] = [];
+  const add = (particular: "dwt" | "draft", number: number) => {
+    claimed.set(number, particular);
+    found.push({ particular, label: number, number });
+  };
+  const couldBe = (particular: "dwt" | "draft", index: number) =>
+    (claimed.get(index) ?? particular) === particular &&
+    valueAs(particular, tokens[index]) !== null;
+  const isDraftAfter = (weight: number, index: number) =>
+    couldBe("draft", index) &&
+    (tokens[index]?.unit !== null ||
+      isSeason(tokens[index + 1]) ||
+      (claimed.has(weight) && is(tokens[index - 1], "on")));
+
+  for (const index of indexesWhere(tokens, (token) => is(token, "number"))) {
+    const besideSeason =
+      isSeason(tokens[skip(tokens, index + 1, 1, "open")]) ||
+      isSeason(tokens[skip(tokens, index - 1, -1, "colon", "dash", "close")]);
+    const unit = tokens[index]?.unit;
+    if (
+      couldBe("dwt", index) &&
+      (claimed.has(index) || (unit !== "k" && !looksLikeYear(tokens[index])))
+    ) {
+      const next = skip(
+        tokens,
+        index + 1,
+        1,
+        "dwt",
+        "summer",
+        "otherLoadLine",
+        "open",
+        "close",
+        "tonnes",
+        "on",
+        "slash",
+        "comma",
+        "dash",
+        "draft",
+      );
+      const hasDraft = isDraftAfter(index, next);
+      const isLoadLine = hasDraft && (is(tokens[next - 1], "on") || isSeason(tokens[next + 1]));
+      if (!claimed.has(index) && (besideSeason || isLoadLine)) add("dwt", index);
+      if (claimed.has(index) && hasDraft && !claimed.has(next)) add("draft", next);
+    } else if (!claimed.has(index) && besideSeason && couldBe("draft", index)) {
+      if (unit !== null || /[.,]/.test(tokens[index]?.text ?? "")) add("draft", index);
+    }
+  }
+  return found;
+}
+
+/** A questionnaire's row: "Summer: 6.01 m 12.80 m 49,999 MT 60,310 MT". */
+function readLoadLineRow(tokens: Token[]): Claim[] {
+  const headings = tokens.findIndex(({ text }) => text === "freeboard");
+  const row = tokens.findIndex(
+    (token, index) => index > headings && is(token, "summer") && is(tokens[index - 1], "newline"),
+  );
+  if (headings < 0 || row < 0) return [];
+  const columns = tokens
+    .slice(
+      headings,
+      skip(
+        tokens,
+        headings,
+        1,
+        "otherLength",
+        "draft",
+        "dwt",
+        "otherTonnage",
+        "tpc",
+        "comma",
+        "slash",
+      ),
+    )
+    .filter((token) => !is(token, "comma", "slash"));
+  const first = skip(tokens, row + 1, 1, "colon", "comma");
+  const numbers = indexesWhere(
+    tokens.slice(first, skip(tokens, first, 1, "number", "comma", "slash")),
+    (token) => is(token, "number"),
+  ).map((offset) => first + offset);
+  if (numbers.length !== columns.length) return [];
+  return (["dwt", "draft"] as const).flatMap((particular) => {
+    const number = numbers[columns.findIndex((column) => is(column, particular))] ?? -1;
+    return valueAs(particular, tokens[number]) === null ? [] : [{ particular, label: row, number }];
+  });
+}
+
+/** "DWT summer/winter 58,328/56,810" gives the summer figure; with no seasons, both are offered. */
+function spreadOverSeasons(tokens: Token[], claim: Claim, claimed: Set<number>): LoadLine[] {
+  const value = valueAs(claim.particular, tokens[claim.number]) ?? 0;
+  const start =
+    claim.label > claim.number
+      ? skip(tokens, claim.number, -1, "number", "slash") + 1
+      : claim.number;
+  const alike = numberRun(tokens, skip(tokens, start, 1, "slash"), "slash").filter((index) => {
+    const other = valueAs(claim.particular, tokens[index]) ?? 0;
+    const sameUnit =
+      !tokens[index]?.unit ||
+      tokens[index]?.unit === (tokens[claim.number]?.unit ?? tokens[index]?.unit);
+    return (
+      index === claim.number ||
+      (!claimed.has(index) && sameUnit && Math.abs(other - value) < value / 8)
+    );
+  });
+  const numbers = alike.length > 0 ? alike : [claim.number];
+  const first = Math.min(claim.label, ...numbers);
+  const last = Math.max(claim.label, ...numbers);
+  if (numbers.length === 1) return [{ first, last, claims: [claim], season: null }];
+
+  const from = skip(tokens, first - 1, -1, "summer", "otherLoadLine", "slash") + 1;
+  const to = skip(tokens, last + 1, 1, "summer", "otherLoadLine", "slash", "open");
+  const summer = tokens
+    .slice(from, to)
+    .filter(isSeason)
+    .findIndex((token) => is(token, "summer"));
+  const kept = summer < 0 ? numbers : numbers.slice(summer, summer + 1);
+  const claims = kept.map((number) => ({ ...claim, number }));
+  return [{ first, last, claims, season: summer < 0 ? null : "summer" }];
+}
+
+/** Joins each deadweight to the draft that goes with it, since one season names both. */
+function joinLoadLines(tokens: Token[], lines: LoadLine[]): LoadLine[] {
+  const joined: LoadLine[] = [];
+  for (const line of lines) {
+    const previous = joined[joined.length - 1];
+    const isNear = previous?.claims.length === 1 && line.first - previous.last <= 5;
+    const gap = isNear ? tokens.slice(previous.last + 1, line.first) : [];
+    const belongs =
+      isNear &&
+      previous.claims[0]?.particular !== line.claims[0]?.particular &&
+      !gap.some((token) => is(token, "newline", "number")) &&
+      (gap.some((token) => is(token, "on")) || !gap.some(isSeason));
+    if (belongs) {
+      previous.claims.push(...line.claims);
+      previous.last = Math.max(previous.last, line.last);
+    } else joined.push(line);
+  }
+  return joined;
+}
+
+function nameSeasons(tokens: Token[], lines: LoadLine[]): void {
+  const inside = new Set<number>();
+  for (const line of lines) {
+    const own = tokens.slice(line.first, line.last + 1);
+    own.forEach((_, offset) => inside.add(line.first + offset));
+    if (line.season || !own.some(isSeason)) continue;
+    line.season = own.some((token) => is(token, "otherLoadLine")) ? "other" : "summer";
+  }
+  const seasons = indexesWhere(tokens, (token, index) => isSeason(token) && !inside.has(index));
+  const pairs = pairUp(seasons.map(at), lines, (season, line) => {
+    // The "FW" of "DWT 58,328 FW 300 MT" has a figure of its own.
+    const next = season.first + 1;
+    const isOther = is(tokens[season.first], "otherLoadLine");
+    const leadsAnother = isOther && is(tokens[next], "number") && !inside.has(next);
+    const strength = leadsAnother || line.season ? 0 : bond(tokens, season, line);
+    return strength < 5 ? 0 : strength;
+  });
+  for (const [line, { first }] of pairs) {
+    line.season = is(tokens[first], "otherLoadLine") ? "other" : "summer";
+  }
+}
+
+/** The claims most surely for the summer load line. A round "58k" yields to an exact figure. */
+function surest(tokens: Token[], lines: LoadLine[], particular: "dwt" | "draft"): Claim[] {
+  const ranked = lines.flatMap(({ claims, season }) =>
+    claims
+      .filter((claim) => claim.particular === particular && season !== "other")
+      .map((claim) => {
+        const token = tokens[claim.number];
+        const isRough = token?.unit === "k" || looksLikeYear(token);
+        const isStray = claims.length === 1 && claim.label === claim.number;
+        return { claim, rank: isRough || isStray ? 0 : season === "summer" ? 2 : 1 };
+      }),
+  );
+  const top = Math.max(...ranked.map(({ rank }) => rank));
+  return ranked.filter(({ rank }) => rank === top).map(({ claim }) => claim);
+}
+
+function settleDeadweight(tokens: Token[], claims: Claim[]): Reading {
+  const mentions = claims.map((claim) => measure(tokens, claim, "dwt"));
+  const metric = mentions.filter(({ unit }) => unit !== "longTons");
+  if (metric.length > 0) return settle(metric.map(({ finding }) => finding));
+  const inTonnes = (finding: Finding) => ({
+    ...finding,
+    value: roundTo(finding.value * TONNES_PER_LONG_TON, 0),
+  });
+  return ask(
+    "Deadweight: is it in long tons?",
+    mentions.flatMap(({ finding }) => [
+      choiceOf(inTonnes(finding), "Long tons"),
+      choiceOf(finding, "Metric tonnes"),
+    ]),
+  );
+}
+
+/** Summer deadweight and draft, told apart from the winter, tropical and fresh water figures. */
+export function readLoadLine(tokens: Token[], labelled: Claim[]): Reading & { claims: Claim[] } {
+  const row = readLoadLineRow(tokens);
+  const claims = [...labelled, ...(row.length > 0 ? row : claimUnlabelled(tokens, labelled))];
+  const claimed = new Set(claims.map(({ number }) => number));
+  const lines = joinLoadLines(
+    tokens,
+    claims
+      .filter(isLoad)
+      .sort((a, b) => a.number - b.number)
+      .flatMap((claim) => spreadOverSeasons(tokens, claim, claimed)),
+  );
+  nameSeasons(tokens, lines);
+  const drafts = surest(tokens, lines, "draft").map(
+    (claim) => measure(tokens, claim, "summerDraftM").finding,
+  );
+  return {
+    ...combine([settleDeadweight(tokens, surest(tokens, lines, "dwt")), settle(drafts)]),
+    claims,
+  };
+}

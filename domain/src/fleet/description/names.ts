@@ -1,0 +1,127 @@
+import type { Span } from "./findings";
+import { is, type Token } from "./tokens";
+import type { Term } from "./vocabulary";
+
+/** A ship's name, and the tokens from its "MV" to its last word. */
+export interface Naming extends Span {
+  text: string;
+  first: number;
+  last: number;
+}
+
+const MAX_NAME_TOKENS = 6;
+const MAX_NAME_LENGTH = 60;
+const ENDS_NAME: Term[] = [
+  "newline",
+  "comma",
+  "colon",
+  "open",
+  "close",
+  "slash",
+  "stop",
+  "plus",
+  "imo",
+  "dwt",
+  "draft",
+  "loa",
+  "built",
+  "otherTonnage",
+  "speed",
+  "burn",
+  "noDiesel",
+];
+const AFTER_NAME =
+  /^(open|opens|opening|ex|flag|spot|ppt|eta|dely|sdbc|bulker|bulk|tanker|geared|gearless|type|class|'|(handy|supra|ultra|pana|kamsar|afra|suez|cape)(max|size)?)$/;
+/** Words that join a sentence, where a name would have ended: "MV Alfa is a ...". */
+const SENTENCE = /\s(is|has|with|of \d|about|abt|approx)\b.*/i;
+
+function endsName(tokens: Token[], index: number): boolean {
+  const token = tokens[index];
+  if (!token || is(token, ...ENDS_NAME) || AFTER_NAME.test(token.text)) return true;
+  const next = tokens[index + 1];
+  if (is(token, "dash")) return next?.start !== token.end || is(next, "number");
+  // "Ocean 7" is a name; "Ocean 58,328" and "Ocean 13 kn" are not.
+  if (is(token, "number")) {
+    return (
+      token.unit !== null ||
+      !/^\d{1,2}$/.test(token.text) ||
+      is(next, "slash", "on", "dwt", "times", "count")
+    );
+  }
+  const isLabel = is(token, "grain", "bale", "laden", "ballast", "idle", "constants", "summer");
+  return (
+    isLabel &&
+    token.text.length > 1 &&
+    (is(next, "colon", "slash", "dwt") || (is(next, "number") && !is(tokens[index + 2], "dwt")))
+  );
+}
+
+function nameFrom(source: string, tokens: Token[], first: number, from: number): Naming | null {
+  const start = tokens[from]?.text === "'" ? from + 1 : from;
+  let end = start;
+  while (end - start < MAX_NAME_TOKENS && !endsName(tokens, end)) end++;
+  const [head, tail] = [tokens[start], tokens[end - 1]];
+  if (end === start || !head || !tail || is(head, "number")) return null;
+  // Words such as "The" and a final "A" are no tokens, but they are part of a name.
+  const lead =
+    /(?:\b(?:the|a|an|ca|max|cap) )?$/i.exec(
+      source.slice(Math.max(tokens[start - 1]?.end ?? 0, head.start - 5), head.start),
+    )?.[0] ?? "";
+  const trail =
+    /^ (?:a|max|star)(?= *(?:[\n\r,("”]|$))/i.exec(source.slice(tail.end, tail.end + 8))?.[0] ?? "";
+  const text = (lead + source.slice(head.start, tail.end) + trail)
+    .replace(SENTENCE, "")
+    .replace(/["“”*].*/, "")
+    .replace(/\s+/g, " ")
+    .trim();
+  if (text.length > MAX_NAME_LENGTH) return null;
+  return {
+    text,
+    start: head.start - lead.length,
+    end: tail.end + trail.length,
+    first,
+    last: end - 1,
+  };
+}
+
+/** Where the name starts, if the token at `index` announces one. */
+function announcedAt(tokens: Token[], index: number): number | null {
+  const [before, token] = [tokens[index - 1], tokens[index]];
+  const startsLine =
+    !before ||
+    is(before, "newline") ||
+    (is(before, "dash", "number", "close", "stop") &&
+      (index < 3 || is(tokens[index - 2], "newline") || is(tokens[index - 3], "newline")));
+  if (is(token, "name") && is(tokens[index + 1], "colon") && (startsLine || is(before, "comma"))) {
+    return is(tokens[index + 2], "ship") ? null : index + 2;
+  }
+  if (!is(token, "ship") || /^(ex|sister|sistership|to)$/.test(before?.text ?? "")) return null;
+  // "MT" is also tonnes, and "MS" metres.
+  const isUnitToo = token?.text !== "mv" && is(token, "tonnes", "metres");
+  const isNamed = is(before, "colon") && is(tokens[index - 2], "name");
+  const opens = is(tokens[index + 1], "word", "eco", "sea") || tokens[index + 1]?.text === "'";
+  if (isUnitToo && !((startsLine || isNamed) && opens)) return null;
+  return is(tokens[index + 1], "colon") ? index + 2 : index + 1;
+}
+
+/** Every name that follows "MV", "M/T" or "Name:". */
+export function findNames(source: string, tokens: Token[]): Naming[] {
+  const names: Naming[] = [];
+  for (let index = 0; index < tokens.length; index++) {
+    const from = announcedAt(tokens, index);
+    const naming = from === null ? null : nameFrom(source, tokens, index, from);
+    if (!naming) continue;
+    names.push(naming);
+    index = naming.last;
+  }
+  return names;
+}
+
+/** With no "MV", a few unknown words that open the text are probably the name. */
+export function guessName(source: string, tokens: Token[]): Naming | null {
+  const naming = is(tokens[0], "word") ? nameFrom(source, tokens, 0, 0) : null;
+  if (!naming || naming.last > 3 || is(tokens[naming.last + 1], "colon")) return null;
+  const isGreeting =
+    /^(dear|good|hi|hello|please|pls|re|fw|fwd|we|our|owners?|description)\b/i.test(naming.text);
+  return isGreeting ? null : naming;
+}

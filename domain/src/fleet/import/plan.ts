@@ -1,0 +1,178 @@
+import { refusalFrom, type Refusal } from "../../records/refusal";
+import { VESSEL_FIGURES, type FigureName } from "../figures";
+import { vesselSchema, type Vessel } from "../vessel";
+import type { Given, ReadRow } from "./cells";
+
+export type Field = keyof Given;
+
+export type PlannedRow = { line: number; given: Given } & (
+  | { status: "new"; vessel: Vessel }
+  | { status: "update" | "unchanged"; vessel: Vessel; before: Vessel; changed: Field[] }
+  | { status: "error"; refusal: Refusal }
+);
+
+export type RowStatus = PlannedRow["status"];
+
+/** A new vessel's id until it is saved, so that a preview depends on its inputs alone. */
+const UNSAVED_ID = "unsaved";
+/** The replacement character, or UTF-8 that was once read as Windows-1252: "Ã˜" for "Ø". */
+const GARBLED = /\uFFFD|Ã[\u0080-\u00bf˜…†‡–—‰œŸ]|â€/;
+
+/** A vessel as the import would leave it, and the line that speaks for it, if one does. */
+interface Slot {
+  vessel: Vessel;
+  line: number | null;
+}
+
+export function labelOf(field: Field): string {
+  return field === "name" ? "Name" : field === "imo" ? "IMO number" : VESSEL_FIGURES[field].label;
+}
+
+/** "M/V  Nordlys" and "NORDLYS" are one ship. */
+function nameKey(name: string): string {
+  return name
+    .normalize("NFC")
+    .toLowerCase()
+    .replace(/\s+/g, " ")
+    .replace(/^m[./]?[vt]\.? (?=\S)/, "");
+}
+
+function groupSlots(
+  slots: Slot[],
+  keyOf: (vessel: Vessel) => string | null,
+): Map<string | null, Slot[]> {
+  const groups = new Map<string | null, Slot[]>();
+  for (const slot of slots) addTo(groups, keyOf(slot.vessel), slot);
+  return groups;
+}
+
+function addTo(groups: Map<string | null, Slot[]>, key: string | null, slot: Slot): void {
+  const group = groups.get(key);
+  if (group) group.push(slot);
+  else groups.set(key, [slot]);
+}
+
+function changedFields(given: Given, vessel: Vessel): Field[] {
+  return (Object.keys(given) as Field[]).filter((field) =>
+    field === "name"
+      ? nameKey(given.name ?? "") !== nameKey(vessel.name)
+      : given[field] !== vessel[field],
+  );
+}
+
+function refuse({ line, given }: ReadRow, code: string, message: string): PlannedRow {
+  return { line, given, status: "error", refusal: { code, message, field: null } };
+}
+
+/** The row laid over the vessel that it matches, or over nothing. */
+function apply(row: ReadRow, before: Vessel | undefined): PlannedRow {
+  const { line, given } = row;
+  const changed = before ? changedFields(given, before) : (Object.keys(given) as Field[]);
+  if (before && changed.length === 0)
+    return { line, given, status: "unchanged", vessel: before, before, changed };
+  if (changed.includes("name") && GARBLED.test(given.name ?? "")) {
+    return refuse(
+      row,
+      "GARBLED_NAME",
+      "The name was garbled when the file was saved. Retype it, and save the file as “CSV UTF-8”.",
+    );
+  }
+  const missing = (["name", "ladenKts", "ballastKts"] as const).filter(
+    (field) => !before && given[field] === undefined,
+  );
+  if (missing.length > 0) {
+    const needs = missing.map((field) => `a ${labelOf(field).toLowerCase()}`).join(" and ");
+    return refuse(row, "REQUIRED", `A new vessel needs ${needs}.`);
+  }
+
+  const name = before && !changed.includes("name") ? before.name : given.name;
+  const parsed = vesselSchema.safeParse({ id: UNSAVED_ID, ...before, ...given, name });
+  if (!parsed.success) {
+    const { code, field, message } = refusalFrom(parsed.error);
+    return refuse(row, code, `${labelOf(field as FigureName)}: ${message}`);
+  }
+  const vessel = parsed.data;
+  return before
+    ? { line, given, status: "update", vessel, before, changed }
+    : { line, given, status: "new", vessel };
+}
+
+/** Plans a row against the vessels that it could mean, and marks the one that it takes. */
+function planRow(row: ReadRow, candidates: Slot[], onNew: (slot: Slot) => void): PlannedRow {
+  const free = candidates.filter(({ line }) => line === null);
+  if (candidates.length > 0 && free.length === 0) {
+    return refuse(
+      row,
+      "REPEATED",
+      `Line ${candidates[0]?.line} gives this vessel too. Keep one row, or tell them apart by IMO number.`,
+    );
+  }
+  // Fleet allows two ships of one name or number, and an export of them must still come back.
+  const named =
+    free.length > 1
+      ? free.filter(({ vessel }) => nameKey(vessel.name) === nameKey(row.given.name ?? ""))
+      : free;
+  const slot =
+    named.length === 1
+      ? named[0]
+      : named.find(({ vessel }) => changedFields(row.given, vessel).length === 0);
+  if (!slot && free.length > 0) {
+    return refuse(
+      row,
+      "AMBIGUOUS_VESSEL",
+      `${free.length} vessels in your fleet match this row. Give each its own IMO number in Fleet and in the file.`,
+    );
+  }
+
+  const planned = apply(row, slot?.vessel);
+  if (planned.status === "error") return planned;
+  if (slot) Object.assign(slot, { vessel: planned.vessel, line: row.line });
+  else onNew({ vessel: planned.vessel, line: row.line });
+  return planned;
+}
+
+/**
+ * Says what each row would do to the fleet. Rows match by IMO number, then by name; a ship of the
+ * same name with another IMO number is another ship. Deleted vessels are not matched.
+ */
+export function planImport(rows: ReadRow[], fleet: readonly Vessel[]): PlannedRow[] {
+  const slots: Slot[] = fleet
+    .filter(({ deletedAt }) => !deletedAt)
+    .map((vessel) => ({ vessel, line: null }));
+  const byImo = groupSlots(slots, ({ imo }) => imo);
+  const planned = new Map<ReadRow, PlannedRow>();
+  const unplanned = () => rows.filter((row) => !planned.has(row));
+
+  for (const row of rows) {
+    const { line, given, refusal } = row;
+    const known = given.imo ? byImo.get(given.imo) : undefined;
+    if (refusal) planned.set(row, { line, given, status: "error", refusal });
+    else if (known)
+      planned.set(
+        row,
+        planRow(row, known, () => undefined),
+      );
+  }
+
+  // Names are matched as the rows above have left them, since those may have renamed a ship.
+  const byName = groupSlots(slots, ({ name }) => nameKey(name));
+  const addByName = (slot: Slot) => addTo(byName, nameKey(slot.vessel.name), slot);
+  const namesakes = ({ given }: ReadRow) => byName.get(nameKey(given.name ?? "")) ?? [];
+  for (const row of unplanned().filter(({ given }) => given.imo)) {
+    const imo = row.given.imo ?? null;
+    const candidates = byImo.get(imo) ?? namesakes(row).filter(({ vessel }) => vessel.imo === null);
+    const result = planRow(row, candidates, addByName);
+    if (result.status !== "error") byImo.set(imo, [{ vessel: result.vessel, line: row.line }]);
+    planned.set(row, result);
+  }
+  for (const row of unplanned()) planned.set(row, planRow(row, namesakes(row), addByName));
+  return rows.map((row) => planned.get(row) as PlannedRow);
+}
+
+/** The records that a plan writes. */
+export function vesselsToSave(plan: PlannedRow[], newId: () => string): Vessel[] {
+  return plan.flatMap((row) => {
+    if (row.status === "new") return [{ ...row.vessel, id: newId() }];
+    return row.status === "update" ? [row.vessel] : [];
+  });
+}
