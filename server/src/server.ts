@@ -27,9 +27,10 @@ export interface RunningServer extends App {
 }
 
 function guard(http: FastifyInstance, settings: Settings, transport: Transport): void {
-  const headers = commonHeaders(settings);
+  const headers = new Map(Object.entries(commonHeaders(settings)));
   http.addHook("onRequest", (request, reply, done) => {
-    reply.headers(headers);
+    // Set where Helmet sets its own, so that a page's policy replaces this one.
+    reply.raw.setHeaders(headers);
     if (transport.isProtected(request.raw) || request.url === "/health") return done();
     done(new Refused(403, "HTTPS_REQUIRED", `Use ${settings.PUBLIC_URL}: plain HTTP is refused.`));
   });

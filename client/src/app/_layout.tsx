@@ -1,6 +1,8 @@
 // First, because stored records are checked against time zones as they load.
 import "@/platform/zones";
 import { Stack } from "expo-router";
+import { SessionGate } from "@/account/components/SessionGate";
+import { useIsAppOpen } from "@/account/hooks/useIsAppOpen";
 import { AppFrame } from "@/home/components/AppFrame";
 import { SyncGate } from "@/sync/components/SyncGate";
 import { useSyncLifecycle } from "@/sync/hooks/useSyncLifecycle";
@@ -14,10 +16,12 @@ export default function RootLayout() {
   useCrashReports();
   useSyncLifecycle();
   return (
-    <AppFrame showTools>
-      <SyncGate>
-        <Stack screenOptions={stackOptions} />
-      </SyncGate>
+    <AppFrame showTools={useIsAppOpen()}>
+      <SessionGate>
+        <SyncGate>
+          <Stack screenOptions={stackOptions} />
+        </SyncGate>
+      </SessionGate>
     </AppFrame>
   );
 }

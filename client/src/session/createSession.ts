@@ -34,12 +34,11 @@ export interface Session extends Omit<TokenKeeper, "heed"> {
 
 /** The whole of sign-in, with no React Native in it. It makes `parts.http` send the token. */
 export function createSession(parts: SessionParts): Session {
-  const { http, clock, tabs } = parts;
+  const { http, clock } = parts;
   const vault = createVault(parts);
   const { state } = vault;
   const keeper = createKeeper(vault, parts);
   attachBearer(http, keeper);
-  tabs.onAnnounce(() => void vault.load());
 
   function revokeQuietly(tokens: Tokens | null): void {
     if (tokens) revokeTokens(http, tokens).catch(() => {});

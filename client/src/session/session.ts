@@ -2,8 +2,8 @@ import axios from "axios";
 import { decode } from "base-64";
 import { defaultServerUrl } from "@/platform/defaultServer";
 import { secrets } from "@/platform/secrets";
-import { sessionTabs } from "@/platform/sessionTabs";
 import { storage } from "@/platform/storage";
+import { tabs } from "@/platform/tabs";
 import { createSession } from "./createSession";
 
 // jwt-decode needs it, and not every JavaScript engine on a phone has it.
@@ -17,6 +17,6 @@ export const session = createSession({
   clock: () => Date.now(),
   storage,
   secrets,
-  tabs: sessionTabs,
+  tabs,
   defaultServerUrl,
 });

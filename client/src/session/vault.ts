@@ -1,6 +1,6 @@
 import { proxy } from "valtio/vanilla";
 import type { SecretStorage } from "@/platform/secrets";
-import type { SessionTabs } from "@/platform/sessionTabs";
+import type { TabLink } from "@/platform/tabLink";
 import type { Tokens } from "./oauth";
 import {
   isSameAccount,
@@ -16,7 +16,7 @@ const TOKENS_KEY = "session.tokens";
 export interface VaultParts {
   storage: SecretStorage;
   secrets: SecretStorage;
-  tabs: SessionTabs;
+  tabs: TabLink;
   defaultServerUrl: string;
 }
 
@@ -78,7 +78,7 @@ export function createVault({ storage, secrets, tabs, defaultServerUrl }: VaultP
 
   const change: Vault["change"] = (work) =>
     inTurn(() =>
-      tabs.exclusively(async () => {
+      tabs.exclusive(SESSION_KEY, async () => {
         const held = await read();
         const { session, tokens } = await work(held);
         if (tokens) await secrets.set(TOKENS_KEY, JSON.stringify(tokens));
@@ -88,10 +88,11 @@ export function createVault({ storage, secrets, tabs, defaultServerUrl }: VaultP
           session: session ?? held.session,
           tokens: tokens === undefined ? held.tokens : tokens,
         });
-        if (session || tokens !== undefined) tabs.announce();
+        if (session || tokens !== undefined) tabs.tell(SESSION_KEY, null);
       }),
     );
 
   const load = () => inTurn(async () => show(await read()));
+  tabs.listen(SESSION_KEY, () => void load());
   return { state, tokens: () => current, load, change };
 }

@@ -1,0 +1,1 @@
+export { SignedInRedirect as default } from "@/account/components/SignedInRedirect";
