@@ -1,4 +1,4 @@
-import zones from "../../data/eca-zones.json";
+import zones from "../../data/eca-zones.json" with { type: "json" };
 import type { Position } from "../ports/port";
 
 export type Ring = readonly (readonly [lat: number, lon: number])[];

@@ -1,4 +1,4 @@
-import data from "../../data/ports.json";
+import data from "../../data/ports.json" with { type: "json" };
 import { NO_FACTS, type Port } from "./port";
 import { REGIONS } from "./regions";
 
