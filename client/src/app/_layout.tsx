@@ -3,6 +3,7 @@ import "@/platform/zones";
 import { Stack } from "expo-router";
 import { SessionGate } from "@/account/components/SessionGate";
 import { useIsAppOpen } from "@/account/hooks/useIsAppOpen";
+import { LastVesselGate } from "@/fleet/components/LastVesselGate";
 import { AppFrame } from "@/home/components/AppFrame";
 import { SyncGate } from "@/sync/components/SyncGate";
 import { useSyncLifecycle } from "@/sync/hooks/useSyncLifecycle";
@@ -19,7 +20,9 @@ export default function RootLayout() {
     <AppFrame showTools={useIsAppOpen()}>
       <SessionGate>
         <SyncGate>
-          <Stack screenOptions={stackOptions} />
+          <LastVesselGate>
+            <Stack screenOptions={stackOptions} />
+          </LastVesselGate>
         </SyncGate>
       </SessionGate>
     </AppFrame>

@@ -1,5 +1,5 @@
 import { roundTo } from "../numbers/round";
-import type { Figures } from "./figures";
+import { cubicMetres, type Figures } from "./figures";
 import type { Vessel } from "./vessel";
 
 /** A figure that is allowed but looks like a slip. It never blocks a save. */
@@ -23,7 +23,7 @@ export function generatorWarning(figures: Partial<Figures>): string | null {
 }
 
 function grainWarning({ grainCbm, dwt }: Partial<Figures>): string | null {
-  if (grainCbm == null || !dwt) return null;
+  if (grainCbm == null || Number.isNaN(grainCbm) || !dwt) return null;
   const ratio = roundTo(grainCbm / dwt, 9);
   const { min, max } = USUAL_CBM_PER_TONNE;
   if (ratio >= min && ratio <= max) return null;
@@ -53,4 +53,10 @@ export function vesselWarnings(
     baleCbm: baleWarning(vessel),
     mgoSeaTpd: generatorWarning(vessel),
   }).flatMap(([field, message]) => (message ? [{ field, message }] : []));
+}
+
+/** Whether a capacity typed as m³ would suit her deadweight if it were ft³. */
+export function looksLikeCubicFeet(capacity: number | null, dwt: number | null): boolean {
+  if (!capacity || !dwt) return false;
+  return grainWarning({ grainCbm: cubicMetres(capacity, 0), dwt }) === null;
 }

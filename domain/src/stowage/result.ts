@@ -1,5 +1,4 @@
 import type { Figures } from "../fleet/figures";
-import type { Warning } from "../fleet/warnings";
 import { exact, type Exact, HUNDRED, sum, ZERO } from "../numbers/exact";
 
 /** Above this many m³ a tonne, a stowage factor was most likely typed in ft³. */
@@ -91,10 +90,14 @@ export function calculateStowage(input: StowageInput): { result: StowageResult; 
   };
 }
 
-export function stowageWarnings({ parcels }: StowageInput): Warning[] {
-  return parcels.flatMap(({ sfCbmPerT }, index) =>
-    sfCbmPerT !== null && sfCbmPerT > LIKELY_CUBIC_FEET
-      ? [{ field: `parcels.${index}.sfCbmPerT`, message: "That is high for m³/t. Is it in ft³/t?" }]
-      : [],
-  );
+/** A check as it is saved: with what its vessel has available, for readers of the API. */
+export function withAvailable<Check extends StowageInput>(check: Check): Check {
+  if (!check.vessel) return check;
+  const { dwt, cubic } = calculateStowage(check).result;
+  const dwtAvailable = dwt.available === null ? null : Math.max(dwt.available, 0);
+  return { ...check, dwtAvailable, cubicAvailable: cubic.available };
+}
+
+export function factorLooksLikeCubicFeet(sfCbmPerT: number): boolean {
+  return sfCbmPerT > LIKELY_CUBIC_FEET;
 }

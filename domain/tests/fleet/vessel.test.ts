@@ -12,7 +12,7 @@ describe("a vessel", () => {
     const vessel = vesselSchema.parse({ ...least, mgoSeaTpd: 0 });
     expect(vessel).toMatchObject({ dwt: null, mgoSeaTpd: 0 });
     expect(missingFor("stowage", vessel)).toEqual(["dwt", "constantsT", "grainCbm"]);
-    expect(missingFor("estimates", vessel)).not.toContain("mgoSeaTpd");
+    expect(missingFor("voyage", vessel)).not.toContain("mgoSeaTpd");
   });
 
   it.each(["9074729", "IMO 9074729", "imo no. 907 4729"])("takes the IMO number %s", (imo) => {

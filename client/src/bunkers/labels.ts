@@ -1,0 +1,10 @@
+/** The planner's inputs, as its form and its messages name them. */
+export const BUNKER_FIELDS = {
+  robIfo: { label: "IFO on board", unit: "t" },
+  robMgo: { label: "MGO on board", unit: "t" },
+  marginPct: { label: "Margin", unit: "%" },
+  nm: { label: "Distance", unit: "NM" },
+  ecaNm: { label: "ECA miles", unit: "NM" },
+  portDays: { label: "Port days", unit: "days" },
+  route: { label: "a route" },
+} as const;

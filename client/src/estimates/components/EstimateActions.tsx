@@ -1,0 +1,54 @@
+import type { Voyage } from "@maritime/domain/voyages/voyage";
+import { router } from "expo-router";
+import { useState } from "react";
+import type { CalculationEditor } from "@/fleet/calculations/useCalculation";
+import { EMBLEMS } from "@/ui/emblems";
+import { Row } from "@/ui/Row";
+import { Section } from "@/ui/Section";
+import { WhichShip } from "./WhichShip";
+
+interface Props {
+  editor: CalculationEditor<"estimates">;
+  /** The voyages that link to this estimate. */
+  voyages: readonly Voyage[];
+}
+
+export function EstimateActions({ editor, voyages }: Props) {
+  const [ranking, setRanking] = useState(false);
+
+  async function startVoyage(): Promise<void> {
+    // The voyage copies the stored estimate, so that must be the one on screen.
+    const estimate = editor.record && !editor.dirty ? editor.record : await editor.save();
+    if (estimate) router.push(`/voyages/new?estimateId=${estimate.id}`);
+  }
+
+  return (
+    <Section>
+      <Row
+        chevron
+        emblem={EMBLEMS.fleet}
+        title="Which ship for this cargo"
+        subtitle="Price this voyage on every vessel"
+        onPress={() => setRanking(true)}
+      />
+      {voyages.map(({ id, name }) => (
+        <Row
+          key={id}
+          chevron
+          emblem={EMBLEMS.voyages}
+          title={name}
+          subtitle="Linked voyage"
+          onPress={() => router.push(`/voyages/${id}`)}
+        />
+      ))}
+      <Row
+        chevron
+        emblem={EMBLEMS.voyages}
+        title="Start a voyage"
+        subtitle="Saves this estimate and copies its figures"
+        onPress={startVoyage}
+      />
+      {ranking && <WhichShip onClose={() => setRanking(false)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,42 @@
+import { fleetChanges } from "@maritime/domain/fleet/frozen";
+import { format } from "date-fns/format";
+import { router } from "expo-router";
+import { memo } from "react";
+import { useVessel } from "@/fleet/hooks/useFleet";
+import { PendingMark } from "@/sync/components/PendingMark";
+import { EMBLEMS } from "@/ui/emblems";
+import { Row } from "@/ui/Row";
+import { Text } from "@/ui/Text";
+import { type Calculation, type CalculationName, kindOf } from "./kinds";
+import { nameOf } from "./naming";
+
+interface Props {
+  collection: CalculationName;
+  record: Calculation;
+}
+
+export const CalculationRow = memo(function CalculationRow({ collection, record }: Props) {
+  const { tool, figures, headlines } = kindOf(collection);
+  const vessel = useVessel(record.vesselId);
+  const [{ label, value, bad }] = headlines(record);
+  const saved = record.updatedAt && format(new Date(record.updatedAt), "d MMM yyyy");
+  const outdated = vessel && fleetChanges(record, vessel, figures).length > 0;
+  return (
+    <Row
+      title={nameOf(collection, record)}
+      subtitle={[vessel?.name ?? record.vessel?.name, saved].filter(Boolean).join(" · ")}
+      emblem={EMBLEMS[tool]}
+      figure={value}
+      figureNote={label}
+      tone={bad ? "danger" : undefined}
+      mark={<PendingMark collection={collection} id={record.id} />}
+      onPress={() => router.push(`/${tool}/${record.id}`)}
+    >
+      {outdated && (
+        <Text variant="secondary" tone="warning">
+          On her earlier figures
+        </Text>
+      )}
+    </Row>
+  );
+});
