@@ -12,7 +12,12 @@ import {
   type ChoiceRowProps,
   type SwitchRowProps,
 } from "@/ui/inputs/choiceRows";
-import { DateRow, DateTimeRow, type DateRowProps } from "@/ui/inputs/dateRows";
+import {
+  DateRow,
+  DateTimeRow,
+  type DateRowProps,
+  type DateTimeRowProps,
+} from "@/ui/inputs/dateRows";
 import { NumberRow, type NumberRowProps, type TypedNumber } from "@/ui/inputs/NumberRow";
 import { TextRow, type TextRowProps } from "@/ui/inputs/TextRow";
 
@@ -97,7 +102,7 @@ export function DateField<Values extends FieldValues>(
 }
 
 export function DateTimeField<Values extends FieldValues>(
-  props: Bound<Values, DateRowProps, string | null>,
+  props: Bound<Values, DateTimeRowProps, string | null>,
 ) {
   return <DateTimeRow {...props} {...useField<Values, string | null>(props, null)} />;
 }

@@ -45,6 +45,7 @@ th.running { background: none; font-weight: normal; color: dimgray; padding-left
 .stopped td { background: whitesmoke; }
 .remark { font-style: italic; }
 .note, .sum td { font-weight: bold; }
+.sum { break-before: avoid; }
 .sum td { border-bottom: 0; border-top: 1pt solid; }
 .settlement, .balance { display: flex; justify-content: space-between; gap: 12pt; }
 .settlement { padding: 4pt 3pt 0; break-before: avoid; }

@@ -77,8 +77,6 @@ export const laytimeFieldsSchema = openObject({
   ports: z.array(laytimeCallSchema).default([]),
   /** Frozen while the calculation is final. */
   result: blankable(laytimeResultSchema),
-  /** By the device's clock, so it orders the list and nothing else. */
-  updatedAt: blankable(z.iso.datetime({ offset: true })),
 });
 
 export const laytimeSchema = laytimeFieldsSchema.superRefine((laytime, context) => {

@@ -39,7 +39,7 @@ export function portNameOf(call: Pick<LaytimeCall, "portName" | "portId">): stri
   return call.portName || call.portId || "Port not chosen";
 }
 
-export function callTitle(call: LaytimeCall): string {
+export function callTitle(call: Pick<LaytimeCall, "kind" | "portName" | "portId">): string {
   return `${CALL_KINDS[call.kind]}: ${portNameOf(call)}`;
 }
 

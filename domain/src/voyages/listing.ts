@@ -5,15 +5,10 @@ export const VOYAGE_TABS = {
   completed: ["completed", "cancelled"],
 } as const satisfies Record<string, readonly VoyageStatus[]>;
 
-/** The voyages of some statuses, in the order of those, and the latest first within each. */
+/** The voyages of some statuses, in the order of those, and otherwise as they were given. */
 export function voyagesWith(
   statuses: readonly VoyageStatus[],
   voyages: readonly Voyage[],
 ): Voyage[] {
-  const added = (voyage: Voyage) => Date.parse(voyage.createdAt ?? voyage.laycanFrom ?? "") || 0;
-  const latestFirst = voyages
-    .map((voyage) => ({ voyage, added: added(voyage) }))
-    .sort((a, b) => b.added - a.added)
-    .map(({ voyage }) => voyage);
-  return statuses.flatMap((status) => latestFirst.filter((voyage) => voyage.status === status));
+  return statuses.flatMap((status) => voyages.filter((voyage) => voyage.status === status));
 }

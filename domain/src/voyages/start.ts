@@ -14,10 +14,9 @@ export function startVoyage(
     freightRate: estimate?.freightRate ?? null,
     freightBasis: estimate?.freightBasis ?? "perTonne",
     currency: estimate?.currency ?? "USD",
-    status: "active",
+    status: "planned",
     laycanFrom: null,
     laycanTo: null,
     estimateId: estimate?.id ?? null,
-    createdAt: null,
   };
 }

@@ -27,8 +27,6 @@ export const voyageSchema = openObject({
   laycanFrom: blankable(plainDate),
   laycanTo: blankable(plainDate),
   estimateId: blankable(recordId),
-  /** By the device's clock, so it orders lists and nothing else. */
-  createdAt: blankable(z.iso.datetime({ offset: true })),
 }).superRefine(({ laycanFrom, laycanTo }, context) => {
   if (laycanFrom && laycanTo && laycanTo < laycanFrom) {
     refuse(context, ["laycanTo"], "LAYCAN_ORDER", "The laycan cannot end before it starts.");

@@ -4,6 +4,7 @@ import { Button, IconButton } from "@/ui/Button";
 import { ScrollBody } from "@/ui/layout";
 import { Screen } from "@/ui/Screen";
 import { Section } from "@/ui/Section";
+import { ActiveVoyages } from "@/voyages/components/ActiveVoyages";
 import { ToolTiles } from "./ToolTiles";
 
 export function Home() {
@@ -28,6 +29,7 @@ export function Home() {
           </Section>
         )}
         <ToolTiles />
+        <ActiveVoyages />
       </ScrollBody>
     </Screen>
   );

@@ -31,19 +31,25 @@ export function DateRow({ value, onChange, onBlur, ...field }: DateRowProps) {
   );
 }
 
+export interface DateTimeRowProps extends DateRowProps {
+  /** Shown while the value is blank, so that a time alone fills it in. */
+  likelyDay?: string;
+}
+
 /**
  * A wall-clock time, as `YYYY-MM-DDTHH:mm`, untouched by the device's zone. While it is half
  * filled in the value is the text so far, which a schema refuses.
  */
-export function DateTimeRow({ value, onChange, onBlur, ...field }: DateRowProps) {
+export function DateTimeRow(props: DateTimeRowProps) {
+  const { value, onChange, onBlur, likelyDay = "", ...field } = props;
   const colours = useTheme();
   const name = field.accessibleName ?? field.label;
   const [typed, setTyped] = useState<[day: string, time: string] | null>(null);
   const [day = "", time = ""] =
-    typed && joinDayAndTime(...typed) === value ? typed : (value ?? "").split(/T(.*)/);
+    typed && joinDayAndTime(...typed) === value ? typed : (value ?? likelyDay).split(/T(.*)/);
   const change = (...parts: [day: string, time: string]): void => {
     setTyped(parts);
-    onChange(joinDayAndTime(...parts));
+    onChange(parts[0] === likelyDay && parts[1] === "" ? null : joinDayAndTime(...parts));
   };
   const common = { colours, disabled: field.disabled };
   return (

@@ -1,0 +1,108 @@
+import { LAYTIME_RULES, RULE_TERMS } from "@maritime/domain/laytime/terms";
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
+import { VesselPicker } from "@/fleet/components/VesselPicker";
+import { CurrencyField } from "@/forms/CurrencyField";
+import { NumberField, SelectField, SwitchField, TextField } from "@/forms/fields";
+import { useLaytimeForm } from "@/laytime/hooks/useLiveLaytime";
+import { useRecords } from "@/sync/hooks/useRecords";
+import { plain } from "@/ui/format";
+import { PickerRow } from "@/ui/inputs/choiceRows";
+import { OptionSheet } from "@/ui/OptionSheet";
+import { Section } from "@/ui/Section";
+import { HolidayFields } from "./HolidayFields";
+
+export const RULE_OPTIONS = LAYTIME_RULES.map((value) => ({
+  value,
+  label: RULE_TERMS[value].label,
+}));
+
+export function TermsFields() {
+  const { control, setValue } = useLaytimeForm();
+  const [vesselId, vesselName, currency, demurrageRate, rule] = useWatch({
+    control,
+    name: ["vesselId", "vesselName", "currency", "demurrageRate", "rule"],
+  });
+  const daily = `${currency}/day`;
+  const half = typeof demurrageRate === "number" ? plain(demurrageRate / 2) : undefined;
+  return (
+    <>
+      <Section title="Terms">
+        <VesselPicker
+          optional
+          value={vesselId}
+          savedName={vesselName ?? ""}
+          onChange={(vessel) => {
+            setValue("vesselId", vessel?.id ?? null);
+            setValue("vesselName", vessel?.name ?? "");
+          }}
+        />
+        {!vesselId && (
+          <TextField control={control} name="vesselName" label="Or a vessel's name" limit={80} />
+        )}
+        <SelectField
+          control={control}
+          name="rule"
+          label="Rule"
+          options={RULE_OPTIONS}
+          hint={
+            rule === "WWD"
+              ? "Rain is excluded; Sundays and holidays count. SHINC is WWD with no rain entered."
+              : "Excluded days do not count even if used. SHINC is WWD with no rain entered."
+          }
+        />
+        <NumberField control={control} name="demurrageRate" label="Demurrage rate" unit={daily} />
+        <NumberField
+          control={control}
+          name="despatchRate"
+          label="Despatch rate"
+          unit={daily}
+          placeholder={half}
+          hint="Blank is half the demurrage rate; 0 is no despatch."
+        />
+        <SwitchField control={control} name="reversible" label="Reversible" />
+        <HolidayFields name="holidays" label="Holiday" />
+      </Section>
+      <Section folded title="Name, charter party, voyage and currency">
+        <TextField control={control} name="name" label="Name" limit={80} />
+        <TextField
+          control={control}
+          name="cpTerms"
+          label="Charter party terms"
+          hint="Printed on the statement. They do not change the calculation."
+          multiline
+          limit={2000}
+        />
+        <VoyageLink />
+        <CurrencyField control={control} name="currency" />
+      </Section>
+    </>
+  );
+}
+
+function VoyageLink() {
+  const { control, setValue } = useLaytimeForm();
+  const voyageId = useWatch({ control, name: "voyageId" });
+  const voyages = useRecords("voyages");
+  const [open, setOpen] = useState(false);
+  if (voyages.length === 0) return null;
+  return (
+    <>
+      <PickerRow
+        label="Voyage"
+        value={voyages.find(({ id }) => id === voyageId)?.name ?? null}
+        onPress={() => setOpen(true)}
+        onClear={() => setValue("voyageId", null)}
+      />
+      {open && (
+        <OptionSheet
+          title="Link to a voyage"
+          options={voyages.map(({ id, name }) => ({ value: id, label: name }))}
+          value={voyageId}
+          onChange={(id) => setValue("voyageId", id)}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { VOYAGE_TABS, voyagesWith } from "@maritime/domain/voyages/listing";
+import { usePathname } from "expo-router";
+import { useState } from "react";
+import { useRecords } from "@/sync/hooks/useRecords";
+import { Button, IconButton } from "@/ui/Button";
+import { EmptyState } from "@/ui/EmptyState";
+import { ItemList } from "@/ui/ItemList";
+import { Toolbar } from "@/ui/layout";
+import { useOpenFromList } from "@/ui/navigation";
+import { Screen } from "@/ui/Screen";
+import { Segmented } from "@/ui/Segmented";
+import { VoyageRow } from "./VoyageRow";
+
+const TABS = [
+  { value: "active", label: "Active" },
+  { value: "completed", label: "Completed" },
+] as const;
+
+export function VoyageList() {
+  const [tab, setTab] = useState<keyof typeof VOYAGE_TABS>("active");
+  const voyages = voyagesWith(VOYAGE_TABS[tab], useRecords("voyages"));
+  const open = useOpenFromList();
+  const openId = usePathname().split("/")[2];
+  const add = () => open("/voyages/new");
+  return (
+    <Screen
+      kind="tool"
+      title="Voyages"
+      actions={<IconButton icon="add" label="Add a voyage" onPress={add} />}
+    >
+      <Toolbar>
+        <Segmented label="Voyages shown" value={tab} options={TABS} onChange={setTab} />
+      </Toolbar>
+      <ItemList
+        data={voyages}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <VoyageRow
+            voyage={item}
+            selected={item.id === openId}
+            onPress={() => open(`/voyages/${item.id}`)}
+          />
+        )}
+        ListEmptyComponent={
+          tab === "active" ? (
+            <EmptyState message="Add a voyage here, or start one from a saved estimate.">
+              <Button small kind="primary" label="New voyage" onPress={add} />
+            </EmptyState>
+          ) : (
+            <EmptyState message="Mark a voyage completed or cancelled, and it moves here." />
+          )
+        }
+      />
+    </Screen>
+  );
+}

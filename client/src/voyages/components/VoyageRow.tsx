@@ -1,0 +1,34 @@
+import type { Voyage } from "@maritime/domain/voyages/voyage";
+import { PendingMark } from "@/sync/components/PendingMark";
+import { useRecord } from "@/sync/hooks/useRecords";
+import { Badge } from "@/ui/Badge";
+import { EMBLEMS } from "@/ui/emblems";
+import { Row } from "@/ui/Row";
+import { cargoOf, STATUS_LABELS } from "@/voyages/describe";
+
+interface Props {
+  voyage: Voyage;
+  selected?: boolean;
+  onPress: () => void;
+}
+
+export function VoyageRow({ voyage, selected, onPress }: Props) {
+  const vessel = useRecord("vessels", voyage.vesselId);
+  return (
+    <Row
+      {...{ selected, onPress }}
+      emblem={EMBLEMS.voyages}
+      title={voyage.name}
+      subtitle={[vessel?.name, cargoOf(voyage)].filter(Boolean).join(" · ")}
+      mark={
+        <>
+          <PendingMark collection="voyages" id={voyage.id} />
+          <Badge
+            label={STATUS_LABELS[voyage.status]}
+            status={voyage.status === "active" ? "success" : undefined}
+          />
+        </>
+      }
+    />
+  );
+}
