@@ -1,10 +1,9 @@
-import { figuresOf, readDescriptions } from "@maritime/domain/fleet/description/description";
+import { EMPTY_PASTE, propose } from "@maritime/domain/fleet/description/proposal";
 
-/** What the paste screen fills in before the user answers anything. */
+/** The figures and IMO number that the paste screen fills in before the user answers anything. */
 export function descriptionCase({ text }: { text: string }): unknown {
-  const { ships, refusal } = readDescriptions(text);
+  const { refusal, values } = propose({ ...EMPTY_PASTE, text }, []);
   if (refusal) return { error: refusal.code };
-  // With several ships, the screen first asks which one.
-  const ship = ships.length === 1 ? ships[0] : undefined;
-  return ship ? { imo: ship.imo?.text, ...figuresOf(ship) } : {};
+  const { name, ...figures } = values;
+  return Object.fromEntries(Object.entries(figures).filter(([, value]) => value !== null));
 }

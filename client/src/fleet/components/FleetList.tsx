@@ -2,6 +2,7 @@ import { type FleetOrder, listVessels } from "@maritime/domain/fleet/listing";
 import type { Vessel } from "@maritime/domain/fleet/vessel";
 import { usePathname } from "expo-router";
 import { useCallback, useMemo, useState } from "react";
+import { ExportFleetButton } from "@/fleet/import/ExportFleetButton";
 import { useRecords } from "@/sync/hooks/useRecords";
 import { Button, Cluster, IconButton } from "@/ui/Button";
 import { Chip } from "@/ui/Chip";
@@ -75,6 +76,7 @@ export function FleetList() {
                 label="Import a spreadsheet"
                 onPress={() => open("/fleet/import")}
               />
+              <ExportFleetButton />
             </>
           )}
           <IconButton icon="add" label="Add a vessel" onPress={() => open("/fleet/new")} />

@@ -2,6 +2,7 @@ import { listVessels } from "@maritime/domain/fleet/listing";
 import type { Vessel } from "@maritime/domain/fleet/vessel";
 import { useMemo, useState } from "react";
 import { rememberVessel, useFleet, useVessel } from "@/fleet/hooks/useFleet";
+import { PasteDescription } from "@/fleet/paste/PasteDescription";
 import { Button, Cluster } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { PickerRow } from "@/ui/inputs/choiceRows";
@@ -74,6 +75,12 @@ function VesselChoices({ value, onPick, onClose }: ChoicesProps) {
         )}
         <Cluster>
           <Button small icon="add" label="Add a vessel" onPress={() => setAdding("typed")} />
+          <Button
+            small
+            icon="content-paste"
+            label="Paste a description"
+            onPress={() => setAdding("pasted")}
+          />
         </Cluster>
       </Toolbar>
       <ItemList
@@ -94,6 +101,9 @@ function VesselChoices({ value, onPick, onClose }: ChoicesProps) {
           onSaved={onPick}
           onCancel={() => setAdding(null)}
         />
+      )}
+      {adding === "pasted" && (
+        <PasteDescription onSaved={onPick} onCancel={() => setAdding(null)} />
       )}
     </Sheet>
   );

@@ -1,10 +1,9 @@
 import { formatPlain } from "../../numbers/format";
-import type { Figures } from "../figures";
 import { isImoNumber } from "../imo";
 import { readAtSea } from "./atSea";
 import { readCapacity } from "./capacity";
 import { assignDuties } from "./duties";
-import { combine, cover, settle, type Reading, type Span } from "./findings";
+import { combine, cover, settle, type Finding, type Reading, type Span } from "./findings";
 import { readInPort } from "./inPort";
 import { claimNumbers, type Claim } from "./labels";
 import { readLoadLine } from "./loadLine";
@@ -120,14 +119,16 @@ export function readDescriptions(source: string): Descriptions {
   return { ships: hasFigures(only) ? [only] : [], refusal: null };
 }
 
-/** The figures that a description gives once its questions have been answered, or left. */
-export function figuresOf(
-  { findings, questions }: Reading,
-  answers: Answers = {},
-): Partial<Figures> {
-  const chosen = questions.flatMap(({ choices, preselected }, place) => {
-    const answer = answers[place];
-    return choices[(answer === undefined ? preselected : answer) ?? -1]?.findings ?? [];
-  });
-  return Object.fromEntries([...findings, ...chosen].map(({ figure, value }) => [figure, value]));
+/** The choice in force for a question: the user's, or else the preselected one. */
+export function answerTo({ questions }: Reading, place: number, answers: Answers): number | null {
+  const answer = answers[place];
+  return answer === undefined ? (questions[place]?.preselected ?? null) : answer;
+}
+
+/** What a description gives once its questions have been answered, or left. */
+export function chosenFindings(reading: Reading, answers: Answers): Finding[] {
+  const chosen = reading.questions.flatMap(
+    ({ choices }, place) => choices[answerTo(reading, place, answers) ?? -1]?.findings ?? [],
+  );
+  return [...reading.findings, ...chosen];
 }

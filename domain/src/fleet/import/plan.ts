@@ -1,5 +1,6 @@
 import { refusalFrom, type Refusal } from "../../records/refusal";
 import { VESSEL_FIGURES, type FigureName } from "../figures";
+import { nameKey } from "../sameShip";
 import { vesselSchema, type Vessel } from "../vessel";
 import type { Given, ReadRow } from "./cells";
 
@@ -26,15 +27,6 @@ interface Slot {
 
 export function labelOf(field: Field): string {
   return field === "name" ? "Name" : field === "imo" ? "IMO number" : VESSEL_FIGURES[field].label;
-}
-
-/** "M/V  Nordlys" and "NORDLYS" are one ship. */
-function nameKey(name: string): string {
-  return name
-    .normalize("NFC")
-    .toLowerCase()
-    .replace(/\s+/g, " ")
-    .replace(/^m[./]?[vt]\.? (?=\S)/, "");
 }
 
 function groupSlots(
@@ -170,9 +162,9 @@ export function planImport(rows: ReadRow[], fleet: readonly Vessel[]): PlannedRo
 }
 
 /** The records that a plan writes. */
-export function vesselsToSave(plan: PlannedRow[], newId: () => string): Vessel[] {
+export function vesselsToSave(plan: PlannedRow[], idFor: (line: number) => string): Vessel[] {
   return plan.flatMap((row) => {
-    if (row.status === "new") return [{ ...row.vessel, id: newId() }];
+    if (row.status === "new") return [{ ...row.vessel, id: idFor(row.line) }];
     return row.status === "update" ? [row.vessel] : [];
   });
 }
