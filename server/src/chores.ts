@@ -2,7 +2,9 @@ import { setTimeout as sleep } from "node:timers/promises";
 import type { FastifyBaseLogger } from "fastify";
 import { finishDeletions } from "./accounts/erase";
 import type { Context } from "./context";
+import { readInstall, RESTORE_MARK } from "./database/install";
 import { HOUR_MS } from "./http/rate-limit";
+import type { SignInService } from "./sign-in/service";
 import { relayWatch } from "./sockets/relay";
 import { standingWatch } from "./sockets/standing-watch";
 
@@ -32,9 +34,22 @@ export async function tidyUp(context: Context): Promise<void> {
     .execute();
 }
 
+async function restoreWatch({ db, io }: Context, signIn: SignInService) {
+  let seen = await readInstall(db, RESTORE_MARK);
+  return async () => {
+    const mark = await readInstall(db, RESTORE_MARK);
+    if (mark === seen) return;
+    await signIn.reload();
+    seen = mark;
+    // On reconnecting, each device finds what the backup lacks and sends it again.
+    for (const socket of io.sockets.sockets.values()) socket.conn.close();
+  };
+}
+
 /** Starts the server's background work, and gives the way to stop it. */
 export async function startChores(
   context: Context,
+  signIn: SignInService,
   log: FastifyBaseLogger,
 ): Promise<() => Promise<void>> {
   const stopping = new AbortController();
@@ -55,6 +70,7 @@ export async function startChores(
 
   const running = [
     repeat(await relayWatch(context), WATCH_MS),
+    repeat(await restoreWatch(context, signIn), WATCH_MS),
     repeat(standingWatch(context), WATCH_MS),
     repeat(() => tidyUp(context), TIDY_MS),
   ];

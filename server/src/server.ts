@@ -3,6 +3,7 @@ import type { FastifyInstance } from "fastify";
 import { type App, buildApp } from "./app";
 import { startChores } from "./chores";
 import type { Clock } from "./context";
+import { SERVED_AT, writeInstall } from "./database/install";
 import { openDatabase } from "./database/open";
 import { commonHeaders } from "./http/headers";
 import { logCalls, loggerOptions } from "./http/logging";
@@ -12,8 +13,7 @@ import { Refused } from "./http/refused";
 import { openTransport, type Transport } from "./http/transport";
 import { serveSite } from "./pages/site";
 import type { Settings } from "./settings";
-import { openKeys } from "./sign-in/keys";
-import { createTokenReader } from "./sign-in/tokens";
+import { openSignIn } from "./sign-in/service";
 
 /** Long enough for the largest body over a satellite link. */
 const REQUEST_TIMEOUT_MS = 300_000;
@@ -68,13 +68,13 @@ export async function startServer(
   }
 
   try {
-    const keys = await openKeys(db);
+    const signIn = await openSignIn(db, settings);
     let routes: ApiRoute[] = [];
     const { http, context } = buildApp({
       db,
       settings,
       clock,
-      readToken: createTokenReader(keys),
+      readToken: signIn.readToken,
       fastify: {
         ...loggerOptions(settings),
         ...(transport.certificate && { https: transport.certificate }),
@@ -90,14 +90,15 @@ export async function startServer(
       },
     });
     servePublicRoutes(http, context, routes);
-    http.register((site) => serveSite(site, context, keys));
+    http.register((site) => serveSite(site, context, signIn));
 
     if (settings.DATABASE_URL) {
       const { joinCluster } = await import("./sockets/cluster");
       stops.push(await joinCluster(context.io, settings.DATABASE_URL, http.log));
     }
-    stops.push(await startChores(context, http.log), () => drain(http));
+    stops.push(await startChores(context, signIn, http.log), () => drain(http));
     await listen(http, settings);
+    await writeInstall(db, SERVED_AT, settings.PUBLIC_URL);
     return { http, context, routes, close };
   } catch (error) {
     await close();

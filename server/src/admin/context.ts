@@ -1,5 +1,6 @@
 import type { Command } from "commander";
 import type { Context } from "../context";
+import { readInstall, SERVED_AT } from "../database/install";
 import { openDatabase } from "../database/open";
 import { readSettings } from "../settings";
 import { createRelay } from "../sockets/relay";
@@ -12,6 +13,8 @@ export async function withContext(work: (context: Context) => Promise<void>): Pr
   const settings = readSettings(process.env);
   const db = await openDatabase(settings);
   try {
+    if (!process.env.PUBLIC_URL)
+      settings.PUBLIC_URL = (await readInstall(db, SERVED_AT)) ?? settings.PUBLIC_URL;
     const { io, send } = createRelay(db);
     await work({ db, settings, clock: Date.now, io });
     await send(Date.now());

@@ -1,5 +1,12 @@
 import type { Database } from "./tables";
 
+/** Changed by each restore, which tells a running server to drop what it holds in memory. */
+export const RESTORE_MARK = "restoreMark";
+export const RESTORE_NOTICED_MS = 600;
+
+/** Where the server last listened, for the links that the operator's command prints. */
+export const SERVED_AT = "servedAt";
+
 export async function readInstall(db: Database, name: string): Promise<string | null> {
   const row = await db
     .selectFrom("install")
@@ -13,7 +20,9 @@ export async function writeInstall(db: Database, name: string, value: string): P
   await db
     .insertInto("install")
     .values({ name, value })
-    .onConflict((conflict) => conflict.column("name").doUpdateSet({ value }))
+    .onConflict((conflict) =>
+      conflict.column("name").doUpdateSet({ value }).where("install.value", "!=", value),
+    )
     .execute();
 }
 

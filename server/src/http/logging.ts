@@ -28,6 +28,7 @@ export function loggerOptions(settings: Settings): FastifyServerOptions {
     logController: new LogController({ disableRequestLogging: true }),
     logger: {
       level: settings.LOG_LEVEL,
+      stream: process.stdout,
       serializers: { err: describeError, req: ({ method }) => ({ method }) },
     },
   };

@@ -4,11 +4,6 @@ import type { Settings } from "../settings";
 import { html, type Markup } from "./html";
 import { STYLE } from "./style";
 
-const ANCHOR = html`<svg viewBox="0 0 24 24" aria-hidden="true">
-  <circle cx="12" cy="4.5" r="2.5" />
-  <path d="M12 7v15M8 10.5h8M3.5 14a8.5 8 0 0 0 17 0" />
-</svg>`;
-
 export function sendPage(reply: FastifyReply, title: string, content: Markup): FastifyReply {
   const page = html`<!doctype html>
     <html lang="en">
@@ -16,11 +11,12 @@ export function sendPage(reply: FastifyReply, title: string, content: Markup): F
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${title} · Maritime Toolkit</title>
+        <link rel="icon" href="/icon.png" />
         ${STYLE}
       </head>
       <body>
         <main>
-          <div class="brand">${ANCHOR} Maritime Toolkit</div>
+          <div class="brand"><img src="/icon.png" alt="" /> Maritime Toolkit</div>
           <h1>${title}</h1>
           ${content}
         </main>

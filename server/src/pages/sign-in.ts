@@ -11,8 +11,9 @@ import { signUp } from "../accounts/sign-up";
 import { turnAway } from "../accounts/standing";
 import type { Context } from "../context";
 import { type Refused, validate } from "../http/refused";
-import { destinationOf, type LoadProvider } from "../sign-in/oauth-routes";
+import { destinationOf } from "../sign-in/oauth-routes";
 import { checkPassword, slowGuessing, wrongPassword } from "../sign-in/passwords";
+import type { SignInService } from "../sign-in/service";
 import { html } from "./html";
 import { fields, OPEN_THE_APP, operatorContact, refusalFor, sendPage, typed } from "./layout";
 
@@ -94,11 +95,7 @@ function sendForm({ settings }: Context, reply: FastifyReply, refusal?: Refused)
 }
 
 /** The page sets no cookie, so a shared computer remembers nobody and every sign-in asks again. */
-export function serveSignIn(
-  http: FastifyInstance,
-  context: Context,
-  loadProvider: LoadProvider,
-): void {
+export function serveSignIn(http: FastifyInstance, context: Context, signIn: SignInService): void {
   const { db, settings } = context;
 
   async function authorize(email: string, password: string, query: unknown): Promise<string> {
@@ -106,7 +103,7 @@ export function serveSignIn(
       name,
       typed(query, name),
     ]).filter(([, value]) => value);
-    const provider = await loadProvider();
+    const provider = await signIn.provider();
     const opened = await slowGuessing(context, email, () => provider.signIn(email, password));
     if (!opened) throw wrongPassword();
     const { standing } = await db

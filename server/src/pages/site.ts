@@ -6,9 +6,8 @@ import { asRefused } from "../http/errors";
 import { pageHeaders } from "../http/headers";
 import { HOUR_MS, spendAllowance } from "../http/rate-limit";
 import { serveWebApp } from "../http/web-app";
-import { hashToken, type Keys } from "../sign-in/keys";
 import { serveOAuth } from "../sign-in/oauth-routes";
-import type { Provider } from "../sign-in/provider";
+import type { SignInService } from "../sign-in/service";
 import { serveDeletion, serveReset } from "./account";
 import { html } from "./html";
 import { refusalFor, sendPage } from "./layout";
@@ -19,21 +18,12 @@ import { serveSignIn } from "./sign-in";
 export async function serveSite(
   site: FastifyInstance,
   context: Context,
-  keys: Keys,
+  signIn: SignInService,
 ): Promise<void> {
   const { db, settings, clock } = context;
-  let provider: Promise<Provider> | undefined;
-  const loadProvider = () =>
-    (provider ??= import("../sign-in/provider")
-      .then(({ createProvider }) => createProvider(db, settings, keys))
-      .catch((error: unknown) => {
-        provider = undefined;
-        throw error;
-      }));
-
   await site.register(helmet, pageHeaders(settings));
   await site.register(formBody);
-  serveOAuth(site, context, loadProvider);
+  serveOAuth(site, context, signIn);
 
   await site.register(async (pages) => {
     pages.setErrorHandler((error: FastifyError, request, reply) => {
@@ -44,13 +34,13 @@ export async function serveSite(
     pages.addHook("preHandler", async ({ method, ip }) => {
       if (method !== "POST") return;
       await spendAllowance(db, clock(), {
-        key: `address:${hashToken(keys.secret + ip)}`,
+        key: `address:${signIn.disguise(ip)}`,
         limit: settings.SIGN_INS_PER_HOUR,
         windowMs: HOUR_MS,
         message: `This network has passed its limit of ${settings.SIGN_INS_PER_HOUR} sign-ins an hour.`,
       });
     });
-    serveSignIn(pages, context, loadProvider);
+    serveSignIn(pages, context, signIn);
     serveReset(pages, context);
     serveDeletion(pages, context);
     serveNotices(pages, settings);

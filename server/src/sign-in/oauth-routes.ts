@@ -8,10 +8,7 @@ import { isSqlite } from "../database/sqlite";
 import type { Database } from "../database/tables";
 import { Refused, validate } from "../http/refused";
 import { hashToken } from "./keys";
-import type { Provider } from "./provider";
-
-/** better-auth is loaded at the first sign-in or refresh, which keeps the start quick. */
-export type LoadProvider = () => Promise<Provider>;
+import type { SignInService } from "./service";
 
 const parameters = z.record(
   z.string(),
@@ -46,10 +43,10 @@ function signInOf(db: Database, refreshToken: string) {
 export function serveOAuth(
   http: FastifyInstance,
   { db, settings }: Context,
-  loadProvider: LoadProvider,
+  signIn: SignInService,
 ): void {
   const ask = async (path: string, init?: RequestInit) =>
-    (await loadProvider()).handle(new Request(settings.PUBLIC_URL + path, init));
+    (await signIn.provider()).handle(new Request(settings.PUBLIC_URL + path, init));
 
   http.get(AUTHORIZE_PATH, async ({ query }, reply) =>
     reply.redirect(await destinationOf(await ask(`${AUTHORIZE_PATH}?${parametersOf(query)}`))),
@@ -61,7 +58,7 @@ export function serveOAuth(
   http.post(TOKEN_PATH, async (request, reply) => {
     const body = parametersOf(request.body);
     const refreshToken = body.get("refresh_token");
-    const provider = await loadProvider();
+    const provider = await signIn.provider();
     const answer = await db.transaction().execute(async (transaction) => {
       if (refreshToken && !isSqlite(db)) {
         await sql`select pg_advisory_xact_lock(hashtext(${hashToken(refreshToken)}))`.execute(
