@@ -7,6 +7,7 @@ import { Button } from "@/ui/Button";
 import { confirm } from "@/ui/dialog";
 import { EmptyState } from "@/ui/EmptyState";
 import { SubmitContext } from "@/ui/inputs/FieldFrame";
+import { useLeaveCheck } from "@/ui/navigation";
 import { Notice } from "@/ui/Notice";
 import { Screen, type ScreenProps } from "@/ui/Screen";
 import { UnfoldContext } from "@/ui/Section";
@@ -78,6 +79,7 @@ export function FormScreen<Value>({
   ...screen
 }: PropsWithChildren<FormProps<Value> & ScreenProps>) {
   const navigation = useNavigation();
+  useLeaveCheck(() => mayLeave(editor));
   usePreventRemove(editor.dirty, async ({ data }) => {
     if (await mayLeave(editor)) navigation.dispatch(data.action);
   });

@@ -1,5 +1,5 @@
-import { router, usePathname, type Href } from "expo-router";
-import { use } from "react";
+import { router, useFocusEffect, usePathname, type Href } from "expo-router";
+import { use, useCallback } from "react";
 import { ListPaneContext } from "./layout";
 
 /** Back, or to `fallback` when the screen was opened by its address and nothing is behind it. */
@@ -24,4 +24,24 @@ export function stackOptions({ route }: { route: { name: string } }): {
     headerShown: false,
     presentation: /(^|\/)(new|edit)$/.test(route.name) ? "modal" : "card",
   };
+}
+
+let mayLeaveScreen: (() => Promise<boolean>) | null = null;
+
+/** While its screen is on top, `check` has a say before `switchTo` leaves it. */
+export function useLeaveCheck(check: () => Promise<boolean>): void {
+  useFocusEffect(
+    useCallback(() => {
+      mayLeaveScreen = check;
+      return () => {
+        if (mayLeaveScreen === check) mayLeaveScreen = null;
+      };
+    }, [check]),
+  );
+}
+
+/** Goes to another tool. Back returns to this one, and no tool piles up in the stack twice. */
+export async function switchTo(href: Href): Promise<void> {
+  if (mayLeaveScreen && !(await mayLeaveScreen())) return;
+  router.push(href, { dangerouslySingular: true });
 }

@@ -1,9 +1,10 @@
-import { router, useSegments } from "expo-router";
+import { useSegments } from "expo-router";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { EMBLEMS } from "@/ui/emblems";
 import { Icon, IconDisc } from "@/ui/Icon";
+import { switchTo } from "@/ui/navigation";
 import { Text } from "@/ui/Text";
 import { themed } from "@/ui/theme";
 import { Touch } from "@/ui/Touch";
@@ -26,7 +27,7 @@ function Destination({
     <Touch
       role="link"
       aria-current={current ? "page" : undefined}
-      onPress={() => router.dismissTo(`/${segment}`)}
+      onPress={() => switchTo(`/${segment}`)}
       style={[styles.item, current && styles.current]}
     >
       <View style={styles.icon}>{icon}</View>

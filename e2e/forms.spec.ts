@@ -1,0 +1,87 @@
+import { button, DESK, expect, fillIn, labelled, review, shown, test } from "./support/test";
+
+const VESSEL = { Name: "Test One", "Laden speed": 14, "Ballast speed": 15 };
+
+test("a field's error stands beside it, and what was typed stays", async ({ device: { page } }) => {
+  await button(page, "Add your first vessel").click();
+  await fillIn(page, { Name: "Test One", "Laden speed": "14kn", "Ballast speed": 31 });
+  await button(page, "Save").click();
+  await expect(page.getByText("This is not a number.", { exact: true })).toBeVisible();
+  await expect(shown(page, "Speed must be from 1 to 30 knots.")).toBeVisible();
+  await expect(labelled(page, "Laden speed")).toHaveValue("14kn");
+  await expect(labelled(page, "Laden speed")).toBeFocused();
+  await review(page, "form-errors");
+
+  await fillIn(page, VESSEL);
+  await expect(page.getByRole("alert")).toHaveCount(0);
+});
+
+test("Tab moves through the fields and Enter saves", async ({ device: { page } }) => {
+  await button(page, "Add your first vessel").click();
+  await labelled(page, "Name").click();
+  await page.keyboard.type("Test One");
+  for (const speed of ["14", "15"]) {
+    await page.keyboard.press("Tab");
+    await page.keyboard.type(speed);
+  }
+  await page.keyboard.press("Enter");
+  await expect(page.getByRole("heading", { name: "Test One" })).toBeVisible();
+});
+
+for (const [locale, ambiguous, shownAs] of [
+  ["en-GB", "55000", "55,000"],
+  ["de-DE", "55", "55"],
+]) {
+  test(`in ${locale} "12,5" is twelve and a half, and "55,000" is shown as read`, async ({ newDevice }) => {
+    const { page, api } = await newDevice({ locale });
+    await button(page, "Add your first vessel").click();
+    await fillIn(page, { Deadweight: "55,000", ...VESSEL, "Laden speed": "12,5" });
+    await expect(shown(page, `Read as ${ambiguous}.`)).toBeVisible();
+    await expect(labelled(page, "Deadweight")).toHaveValue(shownAs);
+    await button(page, "Save").click();
+    const member = await api();
+    await expect.poll(async () => (await member.get("/api/vessels")).body).toMatchObject([{ ladenKts: 12.5, dwt: Number(ambiguous) }]);
+  });
+}
+
+test("a changed form asks before it is left, and outlives a reload", async ({ device: { page } }) => {
+  await button(page, "Add your first vessel").click();
+  await fillIn(page, VESSEL);
+
+  for (const leave of [() => button(page, "Cancel").click(), () => page.goBack()]) {
+    await leave();
+    await button(page, "Keep editing").click();
+    await expect(labelled(page, "Name")).toHaveValue("Test One");
+    await expect(page).toHaveURL("/fleet/new");
+  }
+
+  await page.reload();
+  await expect(shown(page, "Your unsaved changes were kept.")).toBeVisible();
+  await expect(labelled(page, "Ballast speed")).toHaveValue("15");
+  await button(page, "Cancel").click();
+  await review(page, "form-leaving");
+  await button(page, "Discard").click();
+  await expect(page).not.toHaveURL("/fleet/new");
+  await page.goto("/fleet/new");
+  await expect(labelled(page, "Name")).toHaveValue("");
+});
+
+test("the sidebar asks too, and Back returns to the tool before", async ({ newDevice }) => {
+  const { page } = await newDevice({ viewport: DESK });
+  const go = (name: string) => page.getByRole("link", { name, exact: true }).click();
+  await button(page, "Add your first vessel").click();
+  await fillIn(page, VESSEL);
+  await go("Stowage");
+  await button(page, "Keep editing").click();
+  await expect(page).toHaveURL("/fleet/new");
+  await go("Stowage");
+  await button(page, "Discard").click();
+  await expect(page).toHaveURL("/stowage");
+  await go("Estimator");
+  await go("Fleet");
+  await expect(page).toHaveURL("/fleet");
+  await page.goBack();
+  await expect(page.getByRole("heading", { name: "Estimator" })).toBeVisible();
+  await go("Home");
+  await expect(button(page, "Add your first vessel")).toBeVisible();
+});
