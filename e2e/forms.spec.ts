@@ -1,4 +1,12 @@
+import type { Page } from "@playwright/test";
 import { button, DESK, expect, fillIn, labelled, review, shown, test } from "./support/test";
+
+/** The browser's own button. `page.goBack` would wait for a navigation that the form holds back. */
+async function pressBack(page: Page) {
+  const browser = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await browser.send("Page.getNavigationHistory");
+  await browser.send("Page.navigateToHistoryEntry", { entryId: entries[currentIndex - 1].id });
+}
 
 const VESSEL = { Name: "Test One", "Laden speed": 14, "Ballast speed": 15 };
 
@@ -32,7 +40,9 @@ for (const [locale, ambiguous, shownAs] of [
   ["en-GB", "55000", "55,000"],
   ["de-DE", "55", "55"],
 ]) {
-  test(`in ${locale} "12,5" is twelve and a half, and "55,000" is shown as read`, async ({ newDevice }) => {
+  test(`in ${locale} "12,5" is twelve and a half, and "55,000" is shown as read`, async ({
+    newDevice,
+  }) => {
     const { page, api } = await newDevice({ locale });
     await button(page, "Add your first vessel").click();
     await fillIn(page, { Deadweight: "55,000", ...VESSEL, "Laden speed": "12,5" });
@@ -40,15 +50,19 @@ for (const [locale, ambiguous, shownAs] of [
     await expect(labelled(page, "Deadweight")).toHaveValue(shownAs);
     await button(page, "Save").click();
     const member = await api();
-    await expect.poll(async () => (await member.get("/api/vessels")).body).toMatchObject([{ ladenKts: 12.5, dwt: Number(ambiguous) }]);
+    await expect
+      .poll(async () => (await member.get("/api/vessels")).body)
+      .toMatchObject([{ ladenKts: 12.5, dwt: Number(ambiguous) }]);
   });
 }
 
-test("a changed form asks before it is left, and outlives a reload", async ({ device: { page } }) => {
+test("a changed form asks before it is left, and outlives a reload", async ({
+  device: { page },
+}) => {
   await button(page, "Add your first vessel").click();
   await fillIn(page, VESSEL);
 
-  for (const leave of [() => button(page, "Cancel").click(), () => page.goBack()]) {
+  for (const leave of [() => button(page, "Cancel").click(), () => pressBack(page)]) {
     await leave();
     await button(page, "Keep editing").click();
     await expect(labelled(page, "Name")).toHaveValue("Test One");
@@ -81,6 +95,10 @@ test("the sidebar asks too, and Back returns to the tool before", async ({ newDe
   await go("Fleet");
   await expect(page).toHaveURL("/fleet");
   await page.goBack();
+  await expect(page.getByRole("heading", { name: "Estimator" })).toBeVisible();
+  for (const tool of ["Stowage", "Fleet", "Estimator", "Stowage", "Fleet", "Stowage", "Fleet"])
+    await go(tool);
+  for (let step = 0; step < 7; step++) await page.goBack();
   await expect(page.getByRole("heading", { name: "Estimator" })).toBeVisible();
   await go("Home");
   await expect(button(page, "Add your first vessel")).toBeVisible();

@@ -1,15 +1,14 @@
 // First, because stored records are checked against time zones as they load.
 import "@/platform/zones";
-import { Stack } from "expo-router";
 import { SessionGate } from "@/account/components/SessionGate";
 import { useIsAppOpen } from "@/account/hooks/useIsAppOpen";
 import { LastVesselGate } from "@/fleet/components/LastVesselGate";
 import { AppFrame } from "@/home/components/AppFrame";
+import { RootStack } from "@/home/components/RootStack";
 import { SyncGate } from "@/sync/components/SyncGate";
 import { useSyncLifecycle } from "@/sync/hooks/useSyncLifecycle";
 import { CrashScreen } from "@/settings/components/CrashScreen";
 import { useCrashReports } from "@/settings/hooks/useCrashReports";
-import { stackOptions } from "@/ui/navigation";
 
 export const unstable_settings = { screenErrorBoundary: CrashScreen };
 
@@ -21,7 +20,7 @@ export default function RootLayout() {
       <SessionGate>
         <SyncGate>
           <LastVesselGate>
-            <Stack screenOptions={stackOptions} />
+            <RootStack />
           </LastVesselGate>
         </SyncGate>
       </SessionGate>

@@ -79,7 +79,7 @@ export function FormScreen<Value>({
   ...screen
 }: PropsWithChildren<FormProps<Value> & ScreenProps>) {
   const navigation = useNavigation();
-  useLeaveCheck(() => mayLeave(editor));
+  useLeaveCheck(editor.isDirtyNow, () => mayLeave(editor));
   usePreventRemove(editor.dirty, async ({ data }) => {
     if (await mayLeave(editor)) navigation.dispatch(data.action);
   });

@@ -1,5 +1,6 @@
 import { router, useFocusEffect, usePathname, type Href } from "expo-router";
 import { use, useCallback } from "react";
+import { holdBrowserBack } from "@/platform/browserBack";
 import { ListPaneContext } from "./layout";
 
 /** Back, or to `fallback` when the screen was opened by its address and nothing is behind it. */
@@ -28,20 +29,21 @@ export function stackOptions({ route }: { route: { name: string } }): {
 
 let mayLeaveScreen: (() => Promise<boolean>) | null = null;
 
-/** While its screen is on top, `check` has a say before `switchTo` leaves it. */
-export function useLeaveCheck(check: () => Promise<boolean>): void {
+/** While its screen is on top and `isHeld`, the sidebar and the browser's Back wait for `mayGo`. */
+export function useLeaveCheck(isHeld: () => boolean, mayGo: () => Promise<boolean>): void {
   useFocusEffect(
     useCallback(() => {
-      mayLeaveScreen = check;
+      mayLeaveScreen = mayGo;
+      const release = holdBrowserBack(isHeld, mayGo);
       return () => {
-        if (mayLeaveScreen === check) mayLeaveScreen = null;
+        release();
+        if (mayLeaveScreen === mayGo) mayLeaveScreen = null;
       };
-    }, [check]),
+    }, [isHeld, mayGo]),
   );
 }
 
-/** Goes to another tool. Back returns to this one, and no tool piles up in the stack twice. */
+/** Goes to another tool, from which Back returns to this one. */
 export async function switchTo(href: Href): Promise<void> {
-  if (mayLeaveScreen && !(await mayLeaveScreen())) return;
-  router.push(href, { dangerouslySingular: true });
+  if (!mayLeaveScreen || (await mayLeaveScreen())) router.push(href);
 }
