@@ -17,7 +17,7 @@ test("the vessel form refuses and warns at the field, and takes holds in ft³", 
   await button(page, "Save").click();
   await expect(shown(page, /^Enter the vessel's name/)).toBeVisible();
   await expect(shown(page, /^Constants must be below deadweight/)).toBeVisible();
-  await expect(shown(page, /^The check digit does not match/)).toBeVisible();
+  await expect(shown(page, /^The IMO number's check digit does not match/)).toBeVisible();
   await review(page, "vessel-form");
 
   await fillIn(page, { Name: "Borealis", "Laden speed": "12,5", "Ballast speed": 13 });

@@ -1,9 +1,10 @@
-import type { ComponentType, PropsWithChildren } from "react";
-import type { ScrollViewProps } from "react-native";
+import type { ComponentType, PropsWithChildren, Ref, RefAttributes } from "react";
+import type { ScrollView, ScrollViewProps } from "react-native";
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardProvider,
+  type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller";
 
 export const KeyboardRoot: ComponentType<PropsWithChildren> = ({ children }) => (
@@ -11,8 +12,15 @@ export const KeyboardRoot: ComponentType<PropsWithChildren> = ({ children }) => 
 );
 
 /** Scrolls the field in use clear of the keyboard, with room for the error beneath it. */
-export const KeyboardScroll: ComponentType<ScrollViewProps> = (props) => (
-  <KeyboardAwareScrollView bottomOffset={56} {...props} />
+export const KeyboardScroll: ComponentType<ScrollViewProps & RefAttributes<ScrollView>> = ({
+  ref,
+  ...props
+}) => (
+  <KeyboardAwareScrollView
+    ref={ref as Ref<KeyboardAwareScrollViewRef>}
+    bottomOffset={56}
+    {...props}
+  />
 );
 
 /** Shrinks by the keyboard's height, for a screen whose input is pinned to its foot. */

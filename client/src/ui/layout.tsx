@@ -1,9 +1,11 @@
-import { createContext, type PropsWithChildren, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { createContext, useRef, type PropsWithChildren, type ReactNode, type Ref } from "react";
+import { Keyboard, StyleSheet, useWindowDimensions, View, type ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyboardScroll } from "@/platform/keyboard";
+import { Touch } from "./Touch";
 
 const DESK_WIDTH = 1024;
+const SECTION_GAP = 20;
 
 /** True where there is room for the sidebar, and for two panes side by side. */
 export function useIsDesk(): boolean {
@@ -14,10 +16,15 @@ export function useIsDesk(): boolean {
 export const ListPaneContext = createContext(false);
 
 /** The scrolling part of a screen: sections in one readable column, clear of the keyboard. */
-export function ScrollBody({ wide, children }: PropsWithChildren<{ wide?: boolean }>) {
+export function ScrollBody({
+  wide,
+  ref,
+  children,
+}: PropsWithChildren<{ wide?: boolean; ref?: Ref<ScrollView> }>) {
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardScroll
+      ref={ref}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       style={styles.scroll}
@@ -28,14 +35,38 @@ export function ScrollBody({ wide, children }: PropsWithChildren<{ wide?: boolea
   );
 }
 
+interface CalculatorProps {
+  result: ReactNode;
+  /** The result in brief, pinned above the inputs on a phone. A tap on it scrolls to the whole. */
+  summary?: ReactNode;
+}
+
 /** A calculator's body: the result follows the inputs on a phone, and stays beside them at a desk. */
-export function InputsAndResult({ result, children }: PropsWithChildren<{ result: ReactNode }>) {
+export function InputsAndResult({ result, summary, children }: PropsWithChildren<CalculatorProps>) {
   const desk = useIsDesk();
+  const scroll = useRef<ScrollView>(null);
+  const inputsHeight = useRef(0);
+
+  function showResult(): void {
+    Keyboard.dismiss();
+    scroll.current?.scrollTo({ y: inputsHeight.current + SECTION_GAP });
+  }
+
   return (
     <View style={styles.panes}>
       <View style={styles.inputs}>
-        <ScrollBody>
-          {children}
+        {!desk && summary && (
+          <Touch aria-label="Go to the result" onPress={showResult}>
+            {summary}
+          </Touch>
+        )}
+        <ScrollBody ref={scroll}>
+          <View
+            onLayout={({ nativeEvent }) => (inputsHeight.current = nativeEvent.layout.height)}
+            style={styles.sections}
+          >
+            {children}
+          </View>
           {!desk && result}
         </ScrollBody>
       </View>
@@ -55,7 +86,15 @@ export function Toolbar({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   scroll: { flex: 1 },
-  column: { flexGrow: 1, width: "100%", maxWidth: 720, alignSelf: "center", padding: 16, gap: 20 },
+  column: {
+    flexGrow: 1,
+    width: "100%",
+    maxWidth: 720,
+    alignSelf: "center",
+    padding: 16,
+    gap: SECTION_GAP,
+  },
+  sections: { gap: SECTION_GAP },
   wide: { maxWidth: 1080 },
   panes: { flex: 1, flexDirection: "row", width: "100%", maxWidth: 1280, alignSelf: "center" },
   inputs: { flex: 5 },

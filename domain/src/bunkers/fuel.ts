@@ -4,6 +4,8 @@ import { exact, type Exact, ZERO } from "../numbers/exact";
 export const CONDITIONS = ["laden", "ballast"] as const;
 export type Condition = (typeof CONDITIONS)[number];
 
+export const CONDITION_LABELS: Record<Condition, string> = { laden: "Laden", ballast: "Ballast" };
+
 export const FUELS = ["ifo", "mgo"] as const;
 export type Fuel = (typeof FUELS)[number];
 

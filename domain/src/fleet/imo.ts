@@ -21,6 +21,6 @@ export const imoNumber = z
     params: { code: "IMO_FORMAT" },
   })
   .refine((digits) => !SEVEN_DIGITS.test(digits) || isImoNumber(digits), {
-    error: "The check digit does not match. Look for a mistyped digit.",
+    error: "The IMO number's check digit does not match. Look for a mistyped digit.",
     params: { code: "IMO_CHECK_DIGIT" },
   });

@@ -1,3 +1,4 @@
+import { CONDITION_LABELS, CONDITIONS } from "@maritime/domain/bunkers/fuel";
 import { type BunkerPlan, MAX_LEGS } from "@maritime/domain/bunkers/plan";
 import { useFieldArray } from "react-hook-form";
 import { BUNKER_FIELDS } from "@/bunkers/labels";
@@ -5,10 +6,7 @@ import { NumberField, SegmentedField } from "@/forms/fields";
 import { Button, IconButton } from "@/ui/Button";
 import { Section } from "@/ui/Section";
 
-const CONDITIONS = [
-  { value: "laden", label: "Laden" },
-  { value: "ballast", label: "Ballast" },
-] as const;
+const CONDITION_OPTIONS = CONDITIONS.map((value) => ({ value, label: CONDITION_LABELS[value] }));
 
 export function LegFields() {
   const { fields, append, remove } = useFieldArray<BunkerPlan, "legs">({ name: "legs" });
@@ -35,7 +33,7 @@ export function LegFields() {
               name={`legs.${index}.condition`}
               label="Condition"
               accessibleName={`${leg}: Condition`}
-              options={CONDITIONS}
+              options={CONDITION_OPTIONS}
             />
             {(["nm", "ecaNm", "portDays"] as const).map((name) => (
               <NumberField

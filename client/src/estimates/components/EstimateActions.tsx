@@ -1,21 +1,19 @@
 import type { Voyage } from "@maritime/domain/voyages/voyage";
 import { router } from "expo-router";
-import { useState } from "react";
+
 import type { CalculationEditor } from "@/fleet/calculations/useCalculation";
 import { EMBLEMS } from "@/ui/emblems";
 import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
-import { WhichShip } from "./WhichShip";
 
 interface Props {
   editor: CalculationEditor<"estimates">;
   /** The voyages that link to this estimate. */
   voyages: readonly Voyage[];
+  onRank: () => void;
 }
 
-export function EstimateActions({ editor, voyages }: Props) {
-  const [ranking, setRanking] = useState(false);
-
+export function EstimateActions({ editor, voyages, onRank }: Props) {
   async function startVoyage(): Promise<void> {
     // The voyage copies the stored estimate, so that must be the one on screen.
     const estimate = editor.record && !editor.dirty ? editor.record : await editor.save();
@@ -29,7 +27,7 @@ export function EstimateActions({ editor, voyages }: Props) {
         emblem={EMBLEMS.fleet}
         title="Which ship for this cargo"
         subtitle="Price this voyage on every vessel"
-        onPress={() => setRanking(true)}
+        onPress={onRank}
       />
       {voyages.map(({ id, name }) => (
         <Row
@@ -48,7 +46,6 @@ export function EstimateActions({ editor, voyages }: Props) {
         subtitle="Saves this estimate and copies its figures"
         onPress={startVoyage}
       />
-      {ranking && <WhichShip onClose={() => setRanking(false)} />}
     </Section>
   );
 }

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { CalculatorScreen } from "@/fleet/calculations/CalculatorScreen";
 import { type CalculatorRoute, useCalculation } from "@/fleet/calculations/useCalculation";
 import { ConsumptionFields, VesselAndSpeeds } from "@/fleet/calculations/vesselFields";
@@ -8,9 +9,11 @@ import { EstimateActions } from "./EstimateActions";
 import { EstimateResult } from "./EstimateResult";
 import { MoneyFields } from "./MoneyFields";
 import { VoyageFields } from "./VoyageFields";
+import { WhichShip } from "./WhichShip";
 
 export function Estimator(route: CalculatorRoute) {
   const editor = useCalculation("estimates", route);
+  const [ranking, setRanking] = useState(false);
   const voyages = useRecords("voyages").filter(({ estimateId }) => estimateId === route.id);
 
   async function deleteAndUnlink(name: string): Promise<boolean> {
@@ -30,7 +33,7 @@ export function Estimator(route: CalculatorRoute) {
       result={
         <>
           <EstimateResult />
-          <EstimateActions editor={editor} voyages={voyages} />
+          <EstimateActions editor={editor} voyages={voyages} onRank={() => setRanking(true)} />
         </>
       }
     >
@@ -38,6 +41,7 @@ export function Estimator(route: CalculatorRoute) {
       <VoyageFields restored={editor.restored} />
       <MoneyFields />
       <ConsumptionFields />
+      {ranking && <WhichShip onClose={() => setRanking(false)} />}
     </CalculatorScreen>
   );
 }

@@ -1,10 +1,12 @@
-import type { Condition } from "@maritime/domain/bunkers/fuel";
+import { type Condition, CONDITION_LABELS } from "@maritime/domain/bunkers/fuel";
 import type { Estimate } from "@maritime/domain/estimates/estimate";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useLegHandover } from "@/estimates/hooks/useLegHandover";
 import { ESTIMATE_FIELDS } from "@/estimates/labels";
-import { FieldAction } from "@/fleet/components/FieldAction";
+
 import { NumberField } from "@/forms/fields";
+import { Button } from "@/ui/Button";
+import { FieldFrame } from "@/ui/inputs/FieldFrame";
 import { Section } from "@/ui/Section";
 
 export function VoyageFields({ restored }: { restored: boolean }) {
@@ -13,8 +15,21 @@ export function VoyageFields({ restored }: { restored: boolean }) {
   const [ecaNm, ecaBallastNm] = useWatch({ control, name: ["ecaNm", "ecaBallastNm"] });
   return (
     <Section title="Voyage" footer="ECA miles and days are part of the whole, not added to it.">
-      <LegField condition="ballast" onMeasure={askDistance} />
-      <LegField condition="laden" onMeasure={askDistance} />
+      <FieldFrame label="From Distance" controlWidth={170}>
+        {(["ballast", "laden"] as const).map((condition) => (
+          <Button
+            key={condition}
+            small
+            kind="plain"
+            icon="route"
+            label={CONDITION_LABELS[condition]}
+            accessibleName={`From Distance: ${condition} leg`}
+            onPress={() => askDistance(condition)}
+          />
+        ))}
+      </FieldFrame>
+      <LegField condition="ballast" />
+      <LegField condition="laden" />
       <NumberField name="ecaNm" {...ESTIMATE_FIELDS.ecaNm} />
       {(Boolean(ecaNm) || ecaBallastNm !== null) && (
         <NumberField name="ecaBallastNm" {...ESTIMATE_FIELDS.ecaBallastNm} placeholder="Pro rata" />
@@ -25,12 +40,7 @@ export function VoyageFields({ restored }: { restored: boolean }) {
   );
 }
 
-interface LegProps {
-  condition: Condition;
-  onMeasure: (condition: Condition) => void;
-}
-
-function LegField({ condition, onMeasure }: LegProps) {
+function LegField({ condition }: { condition: Condition }) {
   const { control, setValue } = useFormContext<Estimate>();
   const route = useWatch({ control, name: `${condition}Route` });
   return (
@@ -39,14 +49,7 @@ function LegField({ condition, onMeasure }: LegProps) {
       {...ESTIMATE_FIELDS[`${condition}Nm`]}
       // Miles that are only adjusted, as for weather, still belong to their route.
       onChange={(miles) => route && !miles && setValue(`${condition}Route`, null)}
-      footer={
-        <FieldAction
-          note={route ? [route.label, ...route.canals].join(" · ") : undefined}
-          label="From Distance"
-          accessibleName={`From Distance: ${condition} leg`}
-          onPress={() => onMeasure(condition)}
-        />
-      }
+      hint={route ? [route.label, ...route.canals].join(" · ") : undefined}
     />
   );
 }

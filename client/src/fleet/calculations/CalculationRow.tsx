@@ -16,15 +16,18 @@ interface Props {
 }
 
 export const CalculationRow = memo(function CalculationRow({ collection, record }: Props) {
-  const { tool, figures, headlines } = kindOf(collection);
+  const { tool, figures, headlines, terms } = kindOf(collection);
   const vessel = useVessel(record.vesselId);
-  const [{ label, value, bad }] = headlines(record);
+  const lines = headlines(record);
+  const { label, value, bad } = lines.find(({ leads }) => leads) ?? lines[0];
   const saved = record.updatedAt && format(new Date(record.updatedAt), "d MMM yyyy");
   const outdated = vessel && fleetChanges(record, vessel, figures).length > 0;
   return (
     <Row
       title={nameOf(collection, record)}
-      subtitle={[vessel?.name ?? record.vessel?.name, saved].filter(Boolean).join(" · ")}
+      subtitle={[vessel?.name ?? record.vessel?.name, terms?.(record), saved]
+        .filter(Boolean)
+        .join(" · ")}
       emblem={EMBLEMS[tool]}
       figure={value}
       figureNote={label}

@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { TextField } from "@/forms/fields";
 import { FormScreen } from "@/forms/FormScreen";
 import { Button } from "@/ui/Button";
-import { InputsAndResult, useIsDesk } from "@/ui/layout";
+import { InputsAndResult } from "@/ui/layout";
 import { goBack } from "@/ui/navigation";
 import { Section } from "@/ui/Section";
 import { FleetChangeNotice } from "./FleetChangeNotice";
@@ -27,7 +27,7 @@ export function CalculatorScreen<Name extends CalculationName>(
   const { collection, record } = editor;
   const { noun } = COLLECTIONS[collection];
   const { tool, toolName } = kindOf(collection);
-  const desk = useIsDesk();
+
   const name = record && nameOf(collection, record);
 
   const housekeeping = name && (
@@ -47,8 +47,8 @@ export function CalculatorScreen<Name extends CalculationName>(
       title={name ?? (editor.missing ? toolName : `New ${noun}`)}
       subtitle={record && editor.dirty ? "Unsaved changes" : undefined}
     >
-      {!desk && <HeadlineStrip collection={collection} />}
       <InputsAndResult
+        summary={<HeadlineStrip collection={collection} />}
         result={
           <>
             {result}

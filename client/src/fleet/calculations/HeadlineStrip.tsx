@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { themed } from "@/ui/theme";
 import { type CalculationName, kindOf } from "./kinds";
@@ -13,10 +14,7 @@ export function HeadlineStrip({ collection }: { collection: CalculationName }) {
       {headlines.map(({ label, value, bad }) => (
         <View
           key={label}
-          accessible
-          role="group"
-          aria-label={label}
-          accessibilityHint={value}
+
           style={styles.item}
         >
           <Text variant="label" numberOfLines={1}>
@@ -27,6 +25,7 @@ export function HeadlineStrip({ collection }: { collection: CalculationName }) {
           </Text>
         </View>
       ))}
+      <Icon name="arrow-downward" tone="accent" />
     </View>
   );
 }
@@ -35,6 +34,7 @@ const useStyles = themed((theme) => ({
   strip: {
     flexDirection: "row",
     flexWrap: "wrap",
+    alignItems: "center",
     columnGap: 12,
     paddingHorizontal: 16,
     paddingVertical: 8,

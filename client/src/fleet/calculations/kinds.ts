@@ -17,6 +17,8 @@ export interface Headline {
   value: string;
   /** A loss, a shortfall or an overload. */
   bad?: boolean;
+  /** Stands for the record in a list, in place of the first. */
+  leads?: boolean;
 }
 
 interface Kind<Value> {
@@ -27,10 +29,12 @@ interface Kind<Value> {
   /** The vessel's figures that the calculator reads. */
   figures: readonly FigureName[];
   resultOf: (record: Value) => object;
-  /** The result in brief, the most telling figure first. */
+  /** The result in brief. */
   headlines: (record: Value) => [Headline, ...Headline[]];
   /** What follows the vessel in the name of a record that was not given one. */
   subject: (record: Value) => string | null;
+  /** The terms that tell a record from its near copies in a list. */
+  terms?: (record: Value) => string | null;
 }
 
 const tonnes = (value: number | null) => (value ? `${plain(value)} t` : null);
@@ -53,6 +57,10 @@ export const CALCULATIONS: { [Name in CalculationName]: Kind<RecordOf<Name>> } =
       ];
     },
     subject: ({ ladenRoute, cargoT }) => ladenRoute?.label || tonnes(cargoT),
+    terms({ freightRate, freightBasis, currency }) {
+      if (freightRate === null) return null;
+      return `${currency} ${plain(freightRate)}${freightBasis === "lumpsum" ? " lumpsum" : "/t"}`;
+    },
   },
   "bunker-plans": {
     tool: "bunkers",
@@ -86,9 +94,15 @@ export const CALCULATIONS: { [Name in CalculationName]: Kind<RecordOf<Name>> } =
     resultOf: (check) => calculateStowage(check).result,
     headlines(check) {
       const { dwt, cubic, limiting } = calculateStowage(check).result;
-      const weight = { label: "Deadweight, %", value: fixed(dwt.percent, 1), bad: dwt.over };
-      const space = { label: "Cubic, %", value: fixed(cubic.percent, 1), bad: cubic.over };
-      return limiting === "cubic" ? [space, weight] : [weight, space];
+      return [
+        { label: "Deadweight, %", value: fixed(dwt.percent, 1), bad: dwt.over },
+        {
+          label: "Cubic, %",
+          value: fixed(cubic.percent, 1),
+          bad: cubic.over,
+          leads: limiting === "cubic",
+        },
+      ];
     },
     subject: ({ parcels }) => parcels[0]?.name || tonnes(parcels[0]?.tonnes ?? null),
   },

@@ -5,11 +5,11 @@ import { startingVessel } from "@/fleet/hooks/useFleet";
 import type { Typed } from "@/forms/typed";
 import { type RecordEditor, useRecordEditor } from "@/forms/useRecordEditor";
 import { newId } from "@/platform/ids";
-import { saveRecord } from "@/sync/hooks/useRecords";
+import { readRecord, saveRecord } from "@/sync/hooks/useRecords";
 import { attempt } from "@/ui/dialog";
 import { toast } from "@/ui/Toast";
 import { type CalculationName, kindOf } from "./kinds";
-import { fitName, nameOf } from "./naming";
+import { copyName, nameToSave } from "./naming";
 
 export interface CalculatorRoute {
   /** A saved record's id, or "new". */
@@ -42,7 +42,7 @@ export function useCalculation<Name extends CalculationName>(
 
   const finish = (value: RecordOf<Name>): RecordOf<Name> => ({
     ...beforeSave(value),
-    name: nameOf(collection, value),
+    name: nameToSave(collection, value, readRecord(collection, value.id)),
     result: resultOf(value),
     updatedAt: new Date().toISOString(),
   });
@@ -70,11 +70,11 @@ export function useCalculation<Name extends CalculationName>(
     // Saving is what shows the member which field is wrong.
     if (!parsed.success) return void (await editor.save());
     const original = finish(parsed.data as RecordOf<Name>);
-    const copy = { ...original, id: newId(), name: fitName(original.name, " (copy)") };
+    const copy = { ...original, id: newId(), name: copyName(original.name) };
     if (!(await attempt("Not duplicated", () => saveRecord(collection, copy)))) return;
     editor.revert();
     router.replace(`/${tool}/${copy.id}`);
-    toast("This is the copy");
+    toast("Duplicated");
   }
 
   return { ...editor, collection, duplicate };

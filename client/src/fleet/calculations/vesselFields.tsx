@@ -57,7 +57,7 @@ export function FigureField({ name }: { name: FigureName }) {
 
 export function VesselAndSpeeds() {
   return (
-    <Section title="Vessel">
+    <Section>
       <VesselField />
       <FigureField name="ladenKts" />
       <FigureField name="ballastKts" />

@@ -21,7 +21,14 @@ export function VesselFields() {
   return (
     <ScrollBody>
       <Section footer="A name and two speeds are enough to save. Leave blank what you do not know: 0 means none.">
-        <TextField name="name" label="Name" limit={80} autoCapitalize="words" autoCorrect={false} />
+        <TextField
+          name="name"
+          label="Name"
+          placeholder="Required"
+          limit={80}
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
         {figure("ladenKts")}
         {figure("ballastKts")}
       </Section>

@@ -33,7 +33,6 @@ function LimitFields() {
   const [vessel, basis] = useWatch({ control, name: ["vessel", "capacityBasis"] });
   return (
     <Section
-      title="Vessel"
       footer={
         vessel
           ? "Edits here never change Fleet."
