@@ -21,7 +21,7 @@ test("Acceptance 5: SHEX does not count Sunday, and SSHEX nor Saturday", async (
   await expect(row("Sun 7 Jun")).toContainText("Sunday, excluded");
   await expect(row("Sat 6 Jun")).toContainText("Laytime counts");
   await expect(labelled(page, "Owners pay charterers")).toContainText("USD 12,000.00");
-  await expect(shown(page, "Port time, UTC+8")).toHaveCount(3);
+  await expect(shown(page, "port time (UTC+8)")).toHaveCount(3);
 
   await labelled(page, "Rule").selectOption("SSHEX");
   await expect(labelled(page, "Total time used")).toContainText("2d 0h 00m");
@@ -36,7 +36,7 @@ test.describe("Acceptance 6: Export gives a PDF with the ports, time sheet and t
   test("on one page", async ({ device }) => {
     const { page } = device;
     await startCalculation(page);
-    await fillIn(page, { "Or a vessel's name": "<b>Aurora</b> & Co" });
+    await fillIn(page, { "Vessel name": "<b>Aurora</b> & Co" });
     await enterWeekendCall(page);
     await button(page, "Mark as final").click();
     await expect(shown(page, "This calculation is final")).toBeVisible();
@@ -144,7 +144,7 @@ test("bad times are refused at their field, and an unfinished draft saves", asyn
 
   await button(page, "Add an event").click();
   await enterTimes(page, { To: "11:00" });
-  await expect(alert("It must end after it starts")).toBeVisible();
+  await expect(alert("An event must end after it starts")).toBeVisible();
 
   await button(page, "Add a port call").click();
   await button(page, "Save").click();
@@ -168,7 +168,7 @@ test("bad times are refused at their field, and an unfinished draft saves", asyn
   await button(page, "Save").click();
   await expect(shown(page, "Saved")).toBeVisible();
   await expect(button(page, "Mark as final")).toBeDisabled();
-  await expect(labelled(page, "Balance")).toContainText("Private jetty needs the time allowed");
+  await expect(labelled(page, "Balance")).toContainText("Call 2 needs the time allowed");
 });
 
 test("the form works at the limit of 2,000 events", async ({ device }) => {

@@ -92,7 +92,7 @@ test("a voyage needs a vessel, and one on a deleted vessel cannot become active"
   await page.goto("/voyages/new");
   await fillIn(page, { "Voyage name": "Ballast leg" });
   await button(page, "Save").click();
-  await expect(shown(page, "Choose one.").first()).toBeVisible();
+  await expect(shown(page, "Choose a vessel.").first()).toBeVisible();
 
   await page.goto("/");
   await seed(device, [

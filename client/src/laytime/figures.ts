@@ -1,6 +1,7 @@
 import type { LaytimeResult } from "@maritime/domain/laytime/result";
 import { formatDuration, whoPays } from "@maritime/domain/laytime/wording";
-import { tidyWallClock } from "@maritime/domain/time/wallClock";
+import { wallClock } from "@maritime/domain/time/fields";
+import { formatDate } from "@maritime/domain/time/wallClock";
 import { offsetLabel } from "@maritime/domain/time/zone";
 import { DECIMAL_MARK } from "@/platform/locale";
 import { money } from "@/ui/format";
@@ -23,11 +24,12 @@ export function balanceOf(
 
 /** The text of a time field, once it is a whole time. */
 export function wholeTime(typed: string | null | undefined): string | null {
-  return typed ? tidyWallClock(typed) : null;
+  return typed ? (wallClock.safeParse(typed).data ?? null) : null;
 }
 
-/** What goes under a time field: whose time it is. */
+/** What goes under a time field: the day in words, which decides what counts, and whose time it is. */
 export function portTimeHint(typed: string | null, zone: string | null): string | undefined {
   const time = wholeTime(typed);
-  return time && zone ? `Port time, ${offsetLabel(time, zone)}` : undefined;
+  if (!time) return undefined;
+  return `${formatDate(time)}, port time${zone ? ` (${offsetLabel(time, zone)})` : ""}`;
 }

@@ -2,14 +2,12 @@ import { roundTo } from "../numbers/round";
 import { allowedMinutes, calculateLaytime } from "./calculate";
 import type { Laytime } from "./laytime";
 import type { LaytimeResult } from "./result";
-import { callTitle } from "./wording";
 
 /** What must still be entered before the balance is known. */
 export function stillNeeded(laytime: Laytime, result: LaytimeResult): string[] {
-  const needs = result.calls.flatMap(({ call, lacks }) => {
-    const entered = laytime.ports[call];
-    return entered && lacks.length > 0 ? `${callTitle(entered)} needs ${lacks.join(", ")}.` : [];
-  });
+  const needs = result.calls
+    .filter(({ lacks }) => lacks.length > 0)
+    .map(({ call, lacks }) => `Call ${call + 1} needs ${lacks.join(", ")}.`);
   if (result.calls.length === 0) needs.push("Add a port call.");
   if (laytime.demurrageRate === null) needs.push("Enter the demurrage rate.");
   return needs;

@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { findCataloguePort } from "../ports/catalogue";
 import {
   amount,
   blankable,
@@ -56,6 +57,10 @@ export const laytimeCallSchema = openObject({
   commencement: blankable(wallClock),
   completed: blankable(wallClock),
   events: z.array(laytimeEventSchema).default([]),
+}).overwrite((call) => {
+  // A call that gives only a port's code takes that port's zone and name.
+  const port = call.portId !== null && call.tz === null && findCataloguePort(call.portId);
+  return port ? { ...call, tz: port.tz, portName: call.portName || port.name } : call;
 });
 
 /** A calculation's fields, each checked alone. */

@@ -99,7 +99,11 @@ function placeCall(call: CallTimes, position: number, faults: Fault[]): PlacedCa
   const events = call.events.map((event, index) => {
     const period = { from: place(event.from, "from", index), to: place(event.to, "to", index) };
     if (period.from !== null && period.to !== null && period.to <= period.from) {
-      report(["events", index, "to"], "EVENT_ENDS_BEFORE_START", "It must end after it starts.");
+      report(
+        ["events", index, "to"],
+        "EVENT_ENDS_BEFORE_START",
+        "An event must end after it starts.",
+      );
     }
     return period;
   });

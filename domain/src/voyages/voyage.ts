@@ -16,7 +16,7 @@ export const VOYAGE_STATUSES = ["planned", "active", "completed", "cancelled"] a
 
 export const voyageSchema = openObject({
   id: recordId,
-  vesselId: recordId,
+  vesselId: z.string({ error: "Choose a vessel." }).pipe(recordId),
   name: requiredText(80, "Name the voyage."),
   cargo: text(200).default(""),
   cargoT: blankable(amount),

@@ -72,7 +72,7 @@ describe("an unfinished draft", () => {
     expect(result.calls.map(({ sheet }) => sheet?.despatch)).toEqual([12_000, undefined]);
     expect(result.total).toBeNull();
     expect(stillNeeded(laytime, result)).toEqual([
-      "Discharge: Port not chosen needs the port, the time allowed, commencement, completion.",
+      "Call 1 needs the port, the time allowed, commencement, completion.",
     ]);
     expect(finalised(laytime)).toBeNull();
   });
@@ -96,6 +96,11 @@ test("tonnes at a daily rate give the allowance to the minute, and its hours are
   const laytime = parse([{ ...CALL, allowedBasis: "rate", cargoT: 56_730, rateTpd: 20_000 }]);
   expect(allowedMinutes(laytime.ports[0]!)).toBe(4085);
   expect(allowedMinutes({ ...asDraft(laytime).ports[0]!, allowedBasis: "hours" })).toBe(4085);
+});
+
+test("a call that gives only a port's code takes its zone and name", () => {
+  const [call] = parse([{ kind: "load", portId: "NLRTM" }]).ports;
+  expect(call).toMatchObject({ tz: "Europe/Amsterdam", portName: "Rotterdam" });
 });
 
 test("with no time allowed, demurrage runs from commencement", () => {

@@ -7,9 +7,10 @@ import { useFieldArray } from "react-hook-form";
 import { wholeTime } from "@/laytime/figures";
 import { faultAt, useLaytimeForm, type LaytimeValues } from "@/laytime/hooks/useLiveLaytime";
 import { useOpenItem } from "@/laytime/hooks/useOpenItem";
-import { Button, IconButton } from "@/ui/Button";
+import { IconButton } from "@/ui/Button";
 import { confirm } from "@/ui/dialog";
 import { counted } from "@/ui/format";
+import { Icon } from "@/ui/Icon";
 import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
@@ -54,48 +55,48 @@ export function CallList({ live }: { live: LiveLaytime }) {
 
   return (
     <>
-      <Section bare title="Port calls">
-        <Section>
-          {fields.map(({ id }, position) => {
-            const call = calls[position];
-            const fault = position === open ? undefined : faultAt(faults, "ports", position);
-            if (!call) return null;
-            return (
-              <Row
-                key={id}
-                title={`${position + 1}. ${titleOf(call)}`}
-                subtitle={summaryOf(call)}
-                selected={position === open}
-                onPress={() => setOpen(position)}
-                trailing={
-                  <IconButton
-                    icon="delete-outline"
-                    tone="textSecondary"
-                    label={`Remove call ${position + 1}`}
-                    onPress={() => discard(position, call)}
-                  />
-                }
-              >
-                {fault && (
-                  <Text variant="secondary" tone="danger">
-                    {fault.message}
-                  </Text>
-                )}
-              </Row>
-            );
-          })}
-        </Section>
-        <Button
-          icon="add"
-          label={
-            fields.length < MAX_CALLS ? "Add a port call" : `The limit is ${MAX_CALLS} port calls`
-          }
-          disabled={fields.length >= MAX_CALLS}
-          onPress={add}
-        />
+      <Section title="Port calls">
+        {fields.map(({ id }, position) => {
+          const call = calls[position];
+          const fault = position === open ? undefined : faultAt(faults, "ports", position);
+          if (!call) return null;
+          return (
+            <Row
+              key={id}
+              title={`${position + 1}. ${titleOf(call)}`}
+              subtitle={summaryOf(call)}
+              selected={position === open}
+              onPress={() => setOpen(position)}
+              trailing={
+                <IconButton
+                  icon="delete-outline"
+                  tone="textSecondary"
+                  label={`Remove call ${position + 1}`}
+                  onPress={() => discard(position, call)}
+                />
+              }
+            >
+              {fault && (
+                <Text variant="secondary" tone="danger">
+                  {fault.message}
+                </Text>
+              )}
+            </Row>
+          );
+        })}
+        {fields.length < MAX_CALLS ? (
+          <Row
+            tone="accent"
+            title="Add a port call"
+            mark={<Icon name="add" tone="accent" />}
+            onPress={add}
+          />
+        ) : (
+          <Row tone="textSecondary" title={`The limit is ${MAX_CALLS} port calls`} />
+        )}
       </Section>
       {fields[open] && (
-        <CallFields key={`${fields[open].id} ${open}`} position={open} live={live} />
+        <CallFields key={`${open} of ${fields.length}`} position={open} live={live} />
       )}
     </>
   );

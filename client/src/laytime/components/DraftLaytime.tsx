@@ -1,11 +1,13 @@
 import { stillNeeded } from "@maritime/domain/laytime/finalise";
+import type { Fault } from "@maritime/domain/laytime/timeline";
 import { laytimeTitle } from "@maritime/domain/laytime/wording";
-import { useDeferredValue, useMemo, type ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import { FormScreen } from "@/forms/FormScreen";
 import type { RecordEditor } from "@/forms/useRecordEditor";
 import { balanceOf } from "@/laytime/figures";
 import { useExport } from "@/laytime/hooks/useExport";
 import { useLiveLaytime } from "@/laytime/hooks/useLiveLaytime";
+import { withFleetName } from "@/laytime/vesselName";
 import { Button } from "@/ui/Button";
 import { inform } from "@/ui/dialog";
 import { InputsAndResult } from "@/ui/layout";
@@ -21,23 +23,31 @@ interface Props {
   deleteButton: ReactNode;
 }
 
+/** A fault with its place, which may be in a call that is not open. */
+function explain(fault: Fault | undefined): string | undefined {
+  const [, call, , event] = fault?.path ?? [];
+  if (fault?.path[0] !== "ports" || typeof call !== "number") return fault?.message;
+  const within = fault.path[2] === "events" ? `, event ${Number(event) + 1}` : "";
+  return `Call ${call + 1}${within}: ${fault.message}`;
+}
+
 export function DraftLaytime({ editor, onFinalise, deleteButton }: Props) {
   const live = useLiveLaytime(editor.control);
   const { laytime, result } = live;
   // Typing is drawn first, and the time sheets when there is time.
   const shown = useDeferredValue(live);
-  const terms = useMemo(() => <TermsFields />, []);
   const { exporting, exportStatement } = useExport();
 
-  const fault = live.faults[0] ?? live.unreadable[0];
+  const problem = explain(live.faults[0] ?? live.unreadable[0]);
   const balance = laytime && balanceOf(result, laytime.currency);
   const finished = laytime && result && stillNeeded(laytime, result).length === 0;
 
   function exportDraft(): void {
-    if (laytime && result) void exportStatement(laytime, result);
-    else void inform("Mend the calculation first", fault?.message);
+    if (laytime && result) void exportStatement(withFleetName(laytime), result);
+    else void inform("Nothing to export yet", problem);
   }
 
+  if (editor.missing) return <FormScreen editor={editor} title="Laytime" />;
   return (
     <FormScreen
       editor={editor}
@@ -52,7 +62,7 @@ export function DraftLaytime({ editor, onFinalise, deleteButton }: Props) {
               <LaytimeResults laytime={shown.laytime} result={shown.result} />
             ) : (
               <Section bare title="Result">
-                <Notice>No result until this is mended. {fault?.message}</Notice>
+                <Notice>No result yet. {problem}</Notice>
               </Section>
             )}
             <Section
@@ -70,7 +80,7 @@ export function DraftLaytime({ editor, onFinalise, deleteButton }: Props) {
           </>
         }
       >
-        {terms}
+        <TermsFields />
         <CallList live={live} />
       </InputsAndResult>
     </FormScreen>

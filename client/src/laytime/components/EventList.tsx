@@ -7,9 +7,9 @@ import { useFieldArray } from "react-hook-form";
 import { wholeTime } from "@/laytime/figures";
 import { faultAt, useLaytimeForm } from "@/laytime/hooks/useLiveLaytime";
 import { useOpenItem } from "@/laytime/hooks/useOpenItem";
-import { Button } from "@/ui/Button";
 import { confirm, inform } from "@/ui/dialog";
 import { plain } from "@/ui/format";
+import { Icon } from "@/ui/Icon";
 import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
@@ -60,17 +60,17 @@ export function EventList({ position, live }: { position: number; live: LiveLayt
   }
 
   function row(index: number) {
-    const [key, event] = [fields[index]?.id, call.events[index]];
+    const event = call.events[index];
     if (!event?.type) return null;
     if (index === open) {
       const actions = { onDone: () => close(), onRemove: () => discard(index) };
-      return <EventFields key={key} {...{ position, index, ...actions }} faults={live.faults} />;
+      return <EventFields key={index} {...{ position, index, ...actions }} faults={live.faults} />;
     }
     const { label, pct } = EVENT_TERMS[event.type];
     const fault = faultAt(faults, "ports", position, "events", index);
     return (
       <Row
-        key={key}
+        key={index}
         title={[label, event.remark].filter(Boolean).join(" · ")}
         subtitle={periodOf(event.from, event.to)}
         figure={`${lockedPct(event.type, rule) ?? event.pct ?? pct}%`}
@@ -87,21 +87,18 @@ export function EventList({ position, live }: { position: number; live: LiveLayt
   }
 
   return (
-    <Section bare title={`Events at call ${position + 1}`}>
-      {fields.length > 0 ? (
-        <Section>
-          {positionsOn(page, fields.length).map(row)}
-          <Pager noun="events" count={fields.length} page={page} onChange={close} />
-        </Section>
-      ) : (
-        <Section>
-          <Row
-            title="No events"
-            subtitle="Time counts in full. Add only the exceptions, such as rain or shifting."
-          />
-        </Section>
-      )}
-      <Button icon="add" label="Add an event" onPress={add} />
+    <Section
+      title={`Events at call ${position + 1}`}
+      footer="Time counts in full. Add only the exceptions, such as rain or shifting."
+    >
+      {positionsOn(page, fields.length).map(row)}
+      <Pager noun="events" count={fields.length} page={page} onChange={close} />
+      <Row
+        tone="accent"
+        title="Add an event"
+        mark={<Icon name="add" tone="accent" />}
+        onPress={add}
+      />
     </Section>
   );
 }

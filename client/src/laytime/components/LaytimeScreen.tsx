@@ -5,6 +5,7 @@ import { router } from "expo-router";
 import { useRef } from "react";
 import { startingVessel } from "@/fleet/hooks/useFleet";
 import { useRecordEditor } from "@/forms/useRecordEditor";
+import { withFleetName } from "@/laytime/vesselName";
 import { readRecord } from "@/sync/hooks/useRecords";
 import { Button } from "@/ui/Button";
 import { goBack } from "@/ui/navigation";
@@ -30,7 +31,10 @@ export function LaytimeScreen({ id, vesselId, voyageId }: Props) {
       const vessel = voyage ? readRecord("vessels", voyage.vesselId) : startingVessel(vesselId);
       return startLaytime(vessel, voyage);
     },
-    beforeSave: (laytime) => (finalising.current && finalised(laytime)) || asDraft(laytime),
+    beforeSave(typed) {
+      const laytime = withFleetName(typed);
+      return (finalising.current && finalised(laytime)) || asDraft(laytime);
+    },
     onSaved: (laytime) => router.setParams({ id: laytime.id }),
   });
   const { record } = editor;

@@ -1,5 +1,5 @@
 import { LAYTIME_RULES, RULE_TERMS } from "@maritime/domain/laytime/terms";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { VesselPicker } from "@/fleet/components/VesselPicker";
 import { CurrencyField } from "@/forms/CurrencyField";
@@ -17,7 +17,7 @@ export const RULE_OPTIONS = LAYTIME_RULES.map((value) => ({
   label: RULE_TERMS[value].label,
 }));
 
-export function TermsFields() {
+export const TermsFields = memo(function TermsFields() {
   const { control, setValue } = useLaytimeForm();
   const [vesselId, vesselName, currency, demurrageRate, rule] = useWatch({
     control,
@@ -38,7 +38,13 @@ export function TermsFields() {
           }}
         />
         {!vesselId && (
-          <TextField control={control} name="vesselName" label="Or a vessel's name" limit={80} />
+          <TextField
+            control={control}
+            name="vesselName"
+            label="Vessel name"
+            placeholder="For a ship that is not in Fleet"
+            limit={80}
+          />
         )}
         <SelectField
           control={control}
@@ -63,7 +69,7 @@ export function TermsFields() {
         <SwitchField control={control} name="reversible" label="Reversible" />
         <HolidayFields name="holidays" label="Holiday" />
       </Section>
-      <Section folded title="Name, charter party, voyage and currency">
+      <Section folded title="Charter party, name and currency">
         <TextField control={control} name="name" label="Name" limit={80} />
         <TextField
           control={control}
@@ -78,7 +84,7 @@ export function TermsFields() {
       </Section>
     </>
   );
-}
+});
 
 function VoyageLink() {
   const { control, setValue } = useLaytimeForm();

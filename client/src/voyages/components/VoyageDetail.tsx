@@ -1,9 +1,11 @@
+import { formatSum } from "@maritime/domain/laytime/wording";
 import { NO_VALUE } from "@maritime/domain/numbers/format";
 import { grossFreight } from "@maritime/domain/voyages/freight";
 import type { Voyage, VoyageStatus } from "@maritime/domain/voyages/voyage";
 import { router } from "expo-router";
 import { CalculationRow } from "@/fleet/calculations/CalculationRow";
 import { LaytimeRow } from "@/laytime/components/LaytimeRow";
+import { DECIMAL_MARK } from "@/platform/locale";
 import { saveRecord, useRecord, useRecords } from "@/sync/hooks/useRecords";
 import { Button } from "@/ui/Button";
 import { attempt, inform } from "@/ui/dialog";
@@ -39,7 +41,8 @@ export function VoyageDetail({ id }: { id: string }) {
     );
   }
   const { currency, freightRate } = voyage;
-  const rate = freightRate === null ? NO_VALUE : `${currency} ${plain(freightRate)} a tonne`;
+  const rate =
+    freightRate === null ? NO_VALUE : `${formatSum(freightRate, currency, DECIMAL_MARK)} a tonne`;
 
   return (
     <Screen
