@@ -2,6 +2,8 @@ import { REGION_LABELS } from "../ports/regions";
 import { formatDate, formatWallClock } from "../time/wallClock";
 import type { RequestPost, RequestStatus } from "./request";
 
+export const CHOICE_MADE =
+  "I have chosen your quote. This is not an order: let us agree the terms here.";
 export const CHOICE_WITHDRAWN = "Your quote is no longer the chosen one.";
 
 /** None of these says who filled the request, or at what price. */

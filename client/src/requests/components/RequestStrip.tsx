@@ -1,0 +1,47 @@
+import { formatDate, formatWallClock } from "@maritime/domain/time/wallClock";
+import type { RequestPost } from "@maritime/domain/requests/request";
+import { REGION_LABELS } from "@maritime/domain/ports/regions";
+import { View } from "react-native";
+import { usePort } from "@/ports/hooks/usePorts";
+import { Icon } from "@/ui/Icon";
+import { Text } from "@/ui/Text";
+import { themed } from "@/ui/theme";
+import { Touch } from "@/ui/Touch";
+import { StatusMarks } from "./marks";
+
+/** The request in two lines, kept in view above a thread. */
+export function RequestStrip({ request, onPress }: { request: RequestPost; onPress: () => void }) {
+  const styles = useStyles();
+  const { title, portId, region, neededBy, etd } = request;
+  const when = neededBy
+    ? `by ${formatDate(neededBy, "EEE d MMM")}`
+    : etd && `ETD ${formatWallClock(etd)}`;
+  const place = usePort(portId)?.name ?? REGION_LABELS[region];
+  return (
+    <Touch aria-label={`Open the request ${title}`} onPress={onPress} style={styles.strip}>
+      <View style={styles.words}>
+        <Text variant="label" tone="text" numberOfLines={1}>
+          {title}
+        </Text>
+        <Text variant="secondary" numberOfLines={1}>
+          {[place, when].filter(Boolean).join(" · ")}
+        </Text>
+      </View>
+      <StatusMarks request={{ ...request, urgent: false }} />
+      <Icon name="chevron-right" />
+    </Touch>
+  );
+}
+
+const useStyles = themed((theme) => ({
+  strip: {
+    minHeight: 52,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    paddingHorizontal: 16,
+    paddingVertical: 6,
+    backgroundColor: theme.surface,
+  },
+  words: { flex: 1, gap: 1 },
+}));

@@ -1,0 +1,48 @@
+import { STATUS_LABELS } from "@maritime/domain/requests/labels";
+import type { QuoteFlags } from "@maritime/domain/requests/quotes";
+import type { RequestPost } from "@maritime/domain/requests/request";
+import { useUnreadCount } from "@/requests/hooks/useBoard";
+import type { QueuedWrite } from "@/sync/hooks/useOutbox";
+import { Badge } from "@/ui/Badge";
+import { plain } from "@/ui/format";
+
+const STATUS_COLOURS = { open: "accent", fulfilled: "success", closed: undefined } as const;
+
+export function StatusMarks({ request: { status, urgent } }: { request: RequestPost }) {
+  return (
+    <>
+      <Badge label={STATUS_LABELS[status]} status={STATUS_COLOURS[status]} />
+      {urgent && status === "open" && <Badge label="Urgent" status="danger" icon="bolt" />}
+    </>
+  );
+}
+
+export function WriteMark({ write }: { write: QueuedWrite<"requests" | "messages"> }) {
+  return write.problem ? (
+    <Badge label="Not sent" status="warning" icon="error-outline" />
+  ) : (
+    <Badge label="Waiting to send" icon="cloud-queue" />
+  );
+}
+
+export function UnreadMark({ count }: { count: number }) {
+  return count > 0 ? <Badge solid label={`${plain(count)} unread`} /> : null;
+}
+
+/** For the Requests tile and the sidebar. */
+export function TotalUnreadMark() {
+  return <UnreadMark count={useUnreadCount()} />;
+}
+
+export function QuoteMarks({ late, expired }: QuoteFlags) {
+  return (
+    <>
+      {late && <Badge label="Late" status="danger" icon="schedule" />}
+      {expired && <Badge label="Expired" status="warning" icon="event-busy" />}
+    </>
+  );
+}
+
+export function ChosenMark() {
+  return <Badge label="Chosen" status="success" icon="check" />;
+}

@@ -1,0 +1,14 @@
+import { timeOf } from "@/requests/wording";
+import { useSyncStatus } from "@/sync/hooks/useSyncStatus";
+import { useSocketConnected } from "@/sync/socket";
+import { useBoard } from "./useBoard";
+
+/** "Live" only when the socket is up and nothing it missed is still to come. */
+export function useLinkLabel(): string {
+  const { link, asOf } = useBoard();
+  const connected = useSocketConnected();
+  const { online } = useSyncStatus();
+  if (connected && link === "caughtUp") return "Live";
+  if (link === "catchingUp" && (online || connected)) return "Connecting…";
+  return asOf ? `Offline, as of ${timeOf(asOf)}` : "Offline";
+}
