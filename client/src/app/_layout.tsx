@@ -5,6 +5,7 @@ import { useIsAppOpen } from "@/account/hooks/useIsAppOpen";
 import { LastVesselGate } from "@/fleet/components/LastVesselGate";
 import { AppFrame } from "@/home/components/AppFrame";
 import { RootStack } from "@/home/components/RootStack";
+import { useLiveBoard } from "@/requests/hooks/useLiveBoard";
 import { SyncGate } from "@/sync/components/SyncGate";
 import { useSyncLifecycle } from "@/sync/hooks/useSyncLifecycle";
 import { CrashScreen } from "@/settings/components/CrashScreen";
@@ -15,6 +16,7 @@ export const unstable_settings = { screenErrorBoundary: CrashScreen };
 export default function RootLayout() {
   useCrashReports();
   useSyncLifecycle();
+  useLiveBoard();
   return (
     <AppFrame showTools={useIsAppOpen()}>
       <SessionGate>

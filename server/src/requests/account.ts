@@ -4,7 +4,14 @@ import type { Database } from "../database/tables";
 import { listBlocked } from "./blocks";
 import { beginChange } from "./change";
 import { takeOffBoard } from "./removal";
-import { announceRequest, columnsOf, postIn, reviseRequest, viewRequests } from "./request-rows";
+import {
+  announceRequest,
+  columnsOf,
+  portNameOf,
+  postIn,
+  reviseRequest,
+  viewRequests,
+} from "./request-rows";
 import { members } from "./rooms";
 import { otherParty, viewMessage } from "./thread-rows";
 import { inOwnThread } from "./visibility";
@@ -55,7 +62,8 @@ export async function eraseFromBoard(
     const kept = stays ? { title, portId } : { title: "Removed" };
     const ended = status === "open" ? "closed" : status;
     const post = requestSchema.parse({ id, type, region, status: ended, ...kept });
-    const revised = await reviseRequest(change, id, { ...columnsOf(post), version: revision });
+    const columns = { ...columnsOf(post, await portNameOf(db, post)), version: revision };
+    const revised = await reviseRequest(change, id, columns);
     if (stays) await announceRequest(change, "request:updated", revised);
     else await takeOffBoard(change, id);
   }

@@ -11,7 +11,7 @@ import {
   authorsView,
   columnsOf,
   findRequestRow,
-  portName,
+  portNameOf,
   postIn,
   type RequestRow,
   reviseRequest,
@@ -33,7 +33,7 @@ async function insertRequest(
   await countAgainstLimit(change, settings, "posts", authorId);
   const { db, revision, now } = change;
   const row: RequestRow = {
-    ...columnsOf(post),
+    ...columnsOf(post, await portNameOf(db, post)),
     id: post.id,
     authorId,
     position: revision,
@@ -94,9 +94,11 @@ export function editRequest(
     checkWords(post);
     await countAgainstLimit(change, context.settings, "edits", memberId);
 
-    const row = await reviseRequest(change, post.id, { ...columnsOf(post), version: revision });
+    const portName = await portNameOf(db, post);
+    const columns = { ...columnsOf(post, portName), version: revision };
+    const row = await reviseRequest(change, post.id, columns);
     const request = await announceRequest(change, "request:updated", row);
-    const notice = editNotice(before, post, portName(post.portId));
+    const notice = editNotice(before, post, portName);
     if (notice) {
       for (const thread of await threadsOn(db, post.id)) await addNotice(change, thread, notice);
     }

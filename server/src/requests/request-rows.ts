@@ -1,9 +1,9 @@
-import { findCataloguePort } from "@maritime/domain/ports/catalogue";
 import { publicView, type RequestPost } from "@maritime/domain/requests/request";
 import { dueKey, searchText } from "@maritime/domain/requests/search";
 import type { BoardRequest } from "@maritime/domain/requests/wire";
 import type { Database, Tables } from "../database/tables";
 import { Refused } from "../http/refused";
+import { readDirectory } from "../ports/directory";
 import { memberRoom } from "../sockets/rooms";
 import type { Change } from "./change";
 import { namesOf } from "./names";
@@ -17,11 +17,14 @@ type PostColumns = Pick<
   "status" | "type" | "region" | "portId" | "due" | "searchText" | "post"
 >;
 
-export function portName(portId: string | null): string | undefined {
-  return portId ? findCataloguePort(portId)?.name : undefined;
+export async function portNameOf(
+  db: Database,
+  { portId }: RequestPost,
+): Promise<string | undefined> {
+  return portId ? (await readDirectory(db)).find(portId)?.name : undefined;
 }
 
-export function columnsOf(post: RequestPost): PostColumns {
+export function columnsOf(post: RequestPost, portName: string | undefined): PostColumns {
   const { status, type, region, portId } = post;
   return {
     status,
@@ -29,7 +32,7 @@ export function columnsOf(post: RequestPost): PostColumns {
     region,
     portId,
     due: dueKey(post),
-    searchText: searchText(post, portName(portId)),
+    searchText: searchText(post, portName),
     post: JSON.stringify(post),
   };
 }

@@ -2,6 +2,7 @@ import { useSegments } from "expo-router";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { TotalUnreadMark } from "@/requests/components/marks";
 import { EMBLEMS } from "@/ui/emblems";
 import { Icon, IconDisc } from "@/ui/Icon";
 import { switchTo } from "@/ui/navigation";
@@ -53,6 +54,7 @@ export function Sidebar() {
             segment={id}
             name={name}
             icon={<IconDisc {...EMBLEMS[id]} size={28} />}
+            mark={id === "requests" && <TotalUnreadMark short />}
           />
         ))}
         <View style={styles.name} />

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { View } from "react-native";
+import { TotalUnreadMark } from "@/requests/components/marks";
 import { EMBLEMS } from "@/ui/emblems";
 import { IconDisc } from "@/ui/Icon";
 import { useIsDesk } from "@/ui/layout";
@@ -21,6 +22,7 @@ export function ToolTiles() {
         >
           <View style={styles.top}>
             <IconDisc {...EMBLEMS[id]} />
+            {id === "requests" && <TotalUnreadMark />}
           </View>
           <Text variant="rowTitle">{name}</Text>
           <Text variant="secondary">{job}</Text>

@@ -29,7 +29,7 @@ export function QuoteComparison({ request }: { request: ShownRequest }) {
     const message = standingQuote(thread.messages);
     if (!message) return [];
     const { id, quote } = message;
-    return { key: thread.id, id, quote, thread, ...quoteFlags(quote, request, today) };
+    return [{ key: thread.id, id, quote, thread, ...quoteFlags(quote, request, today) }];
   });
   const lowest = lowestPrice(offers.map(({ quote }) => quote));
   const deadline = deliveryDeadline(request);
@@ -53,7 +53,7 @@ export function QuoteComparison({ request }: { request: ShownRequest }) {
         <EmptyState message="No quotes yet. Ask a responder for one in your thread." />
       ) : (
         <ScrollBody wide>
-          <QuoteTable
+          <QuoteTable<(typeof offers)[number]>
             columns={offers}
             heading={({ thread: { otherName, otherCompany } }) => (
               <>

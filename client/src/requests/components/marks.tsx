@@ -29,9 +29,10 @@ export function UnreadMark({ count }: { count: number }) {
   return count > 0 ? <Badge solid label={`${plain(count)} unread`} /> : null;
 }
 
-/** For the Requests tile and the sidebar. */
-export function TotalUnreadMark() {
-  return <UnreadMark count={useUnreadCount()} />;
+/** For the Requests tile, and as the bare figure for the sidebar. */
+export function TotalUnreadMark({ short }: { short?: boolean }) {
+  const count = useUnreadCount();
+  return short && count > 0 ? <Badge solid label={plain(count)} /> : <UnreadMark count={count} />;
 }
 
 export function QuoteMarks({ late, expired }: QuoteFlags) {

@@ -1,0 +1,241 @@
+import { card, chooseFilter, inDays, openBoard, otherMember, say, thread } from "./requests/steps";
+import { button, expect, fillIn, labelled, review, shown, test } from "./support/test";
+
+test.use({ siteSettings: { POSTS_PER_HOUR: "1000", SUPPORT_EMAIL: "support@example.com" } });
+
+test("new cards wait behind a pill while the list is scrolled", async ({ device, site }) => {
+  const { page } = device;
+  const other = await otherMember(site.url);
+  const posted = [];
+  for (let n = 1; n <= 30; n++) posted.push(await other.postRequest({ title: `Valve no. ${n}.` }));
+  await openBoard(page);
+  await card(page, "Valve no. 20.").scrollIntoViewIfNeeded();
+  await page.getByTestId("board").evaluate((list) => list.scrollTo(0, 700));
+  // The list hears of a scroll on the next frame.
+  await page.evaluate(
+    () => new Promise((done) => requestAnimationFrame(() => setTimeout(done, 200))),
+  );
+  const before = await card(page, "Valve no. 20.").boundingBox();
+
+  for (const title of ["Anchor", "Bilge pump", "Compass"]) await other.postRequest({ title });
+  await other.edit(posted[21], { status: "closed" });
+  await expect(button(page, "3 new")).toBeVisible();
+  await expect(card(page, "Valve no. 22.")).toContainText("Closed");
+  expect(await card(page, "Valve no. 20.").boundingBox()).toEqual(before);
+  await review(page, "board-pill");
+
+  await button(page, "3 new").click();
+  await expect(card(page, "Compass")).toBeInViewport();
+  await expect(card(page, "Valve no. 22.")).toBeHidden();
+});
+
+test("search pages through the server, and works on the cache offline", async ({
+  device,
+  site,
+}) => {
+  const { page } = device;
+  const other = await otherMember(site.url);
+  await other.postRequest({ title: "Plunger", partNumber: "6n18 4410", portId: "SGSIN" });
+  await other.postRequest({ title: "Divers", type: "service", neededBy: inDays(-3) });
+  for (let n = 1; n <= 210; n++) await other.postRequest({ title: `Gasket no. ${n}.` });
+  await openBoard(page);
+
+  await expect(async () => {
+    await page.getByTestId("board").evaluate((list) => list.scrollTo(0, list.scrollHeight));
+    await expect(card(page, "Plunger")).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [100], timeout: 60_000 });
+  await chooseFilter(page, "Order", "Soonest needed first");
+  await expect(card(page, "·").first()).toContainText(/Divers.*Overdue/);
+
+  await page.goto("/requests?portId=SGSIN");
+  await expect(card(page, "·")).toHaveText([/Plunger/]);
+  await button(page, "Clear the port Singapore").click();
+
+  await device.goOffline();
+  await page.reload();
+  await page.getByRole("searchbox").fill("6N18-4410");
+  await expect(card(page, "·")).toHaveText([/Plunger/]);
+  await page.getByRole("searchbox").fill("crankshaft");
+  await expect(shown(page, "No request saved on this device matches")).toBeVisible();
+});
+
+test("offline, nothing is attempted, and what waits can be changed or withdrawn", async ({
+  device,
+  site,
+}) => {
+  const { page } = device;
+  const author = await otherMember(site.url);
+  const request = await author.postRequest({ title: "Liner" });
+  await openBoard(page);
+  await device.goOffline();
+  const writes: string[] = [];
+  page.on("request", (call) => call.method() !== "GET" && writes.push(call.url()));
+
+  await button(page, "New request").click();
+  await fillIn(page, { Title: "Posted by mistake" });
+  await labelled(page, "Region").selectOption("africa");
+  await button(page, "Post").click();
+  await card(page, "Posted by mistake").click();
+  await button(page, "Withdraw").click();
+  await page.getByRole("dialog").getByRole("button", { name: "Withdraw" }).click();
+  await expect(card(page, "Posted by mistake")).toBeHidden();
+
+  await card(page, "Liner").click();
+  await button(page, "Respond").click();
+  await say(page, "We have one");
+  await button(page, "Change").click();
+  await page.getByRole("dialog").getByLabel("Message", { exact: true }).fill("We have two");
+  await button(page, "Save").click();
+  await fillIn(page, { Message: "Half a thought" });
+  await expect(thread(page)).toContainText("We have two");
+  await page.reload();
+  await expect(thread(page)).toContainText("We have two");
+  await expect(labelled(page, "Message")).toHaveValue("Half a thought");
+  expect(writes).toEqual([]);
+
+  await author.edit(request, { status: "closed" });
+  await device.goOnline();
+  await expect(thread(page)).toContainText("Not sent. This request was closed before your reply");
+  await expect(thread(page)).toContainText("We have two");
+  await review(page, "thread-refused");
+  expect((await author.get("/api/requests?status=all")).body).toHaveLength(1);
+});
+
+test("unread counts are the same on each of a member's devices", async ({ newDevice, site }) => {
+  const phone = await newDevice();
+  const desk = await newDevice({ email: phone.email });
+  const request = { id: "pump", type: "sparePart", title: "Pump", region: "africa" };
+  await (await phone.api()).post("/api/requests", request);
+  const supplier = await otherMember(site.url, "Supplier");
+  await supplier.send("pump", { body: "In stock" });
+  await supplier.send("pump", { quote: { price: 900, currency: "EUR", validUntil: inDays(-3) } });
+
+  for (const { page } of [phone, desk]) {
+    await expect(button(page, /Requests/)).toContainText("2 unread");
+  }
+  const { page } = phone;
+  await button(page, /Requests/).click();
+  await page.getByRole("radio", { name: "Mine (2)" }).click();
+  await expect(shown(page, "Alerts arrive only while the app is open.")).toBeVisible();
+  await card(page, "Pump").click();
+  await button(page, /^Supplier/).click();
+  await expect(thread(page)).toContainText("Expired");
+  await expect(button(desk.page, /Requests/)).not.toContainText("unread");
+
+  await supplier.send("pump", { quote: { price: 950, currency: "EUR" } });
+  await expect(thread(page).getByRole("group", { name: "Quote" })).toHaveText([
+    /Superseded.*900\.00/,
+    /950\.00/,
+  ]);
+});
+
+test("a request is closed, reopened and posted again, and its ship stays hidden", async ({
+  newDevice,
+}) => {
+  const [author, { page: reader }] = [await newDevice(), await newDevice()];
+  const { page } = author;
+  const vessel = { id: "ship", name: "Test Carrier", imo: "9074729", ladenKts: 13, ballastKts: 14 };
+  await (await author.api()).put("/api/vessels/ship", vessel);
+  await Promise.all([openBoard(page), openBoard(reader)]);
+
+  await button(page, "New request").click();
+  await page.getByRole("radio", { name: "Service" }).click();
+  await page.getByRole("radio", { name: "Phone" }).click();
+  await fillIn(page, { Title: "Hull cleaning", "Phone number": "+1 (555) 010-0199" });
+  await labelled(page, "Region").selectOption("northAmerica");
+  await button(page, /^Vessel, ETA/).click();
+  await button(page, /^Vessel:/).click();
+  await button(page, /Test Carrier/).click();
+  await page.getByRole("radio", { name: "At anchor" }).click();
+  await review(page, "request-form-service");
+  await button(page, "Post").click();
+
+  await card(reader, "Hull cleaning").click();
+  await expect(labelled(reader, "Ship will be")).toContainText("At anchor");
+  await expect(button(reader, "Call +1 (555) 010-0199")).toBeVisible();
+  await expect(shown(reader, "Test Carrier")).toBeHidden();
+
+  await card(page, "Hull cleaning").click();
+  await button(page, "Close request").click();
+  await button(page, "Close").click();
+  await expect(shown(reader, "takes no new responses")).toBeVisible();
+  await expect(button(reader, /^Call/)).toBeHidden();
+
+  await button(page, "Reopen").click();
+  await button(page, "Edit").click();
+  await labelled(page, "Publish her name and IMO").check();
+  await button(page, "Save").click();
+  await expect(button(reader, "Respond")).toBeVisible();
+  await expect(shown(reader, "9074729")).toBeVisible();
+
+  await button(page, "Post again").click();
+  await button(page, "Post").click();
+  await expect(card(page, "Hull cleaning")).toHaveCount(2);
+});
+
+test("bad input is stopped at its field, and markup stays text", async ({ device, site }) => {
+  const { page } = device;
+  const markup = `<img src=x onerror="throw 1"><b>Pump</b>`;
+  const other = await otherMember(site.url, "<i>Name</i>", "W".repeat(80));
+  await other.postRequest({ title: markup, description: `<script>x</script>${"W".repeat(300)}` });
+  await openBoard(page);
+
+  await button(page, "New request").click();
+  await page.getByRole("radio", { name: "E-mail" }).click();
+  await labelled(page, "Region").selectOption("africa");
+  await fillIn(page, { Title: "x".repeat(81), "E-mail address": "javascript:alert(1)" });
+  await expect(shown(page, "Too long: 81 of 80 characters.")).toBeVisible();
+  await fillIn(page, { Title: "This shitty pump" });
+  await button(page, "Post").click();
+  await expect(shown(page, "Enter an e-mail address").first()).toBeVisible();
+  await fillIn(page, { "E-mail address": "spares@example.com" });
+  await button(page, "Post").click();
+  await expect(shown(page, "“shitty” is not allowed").first()).toBeVisible();
+  await expect(labelled(page, "Title")).toHaveValue("This shitty pump");
+  await button(page, "Cancel").click();
+  await button(page, "Discard").click();
+
+  await card(page, markup).click();
+  await expect(shown(page, "<script>x</script>")).toBeVisible();
+  await review(page, "request-long");
+  await button(page, "Respond").click();
+  await fillIn(page, { Message: "x".repeat(1001) });
+  await expect(shown(page, "Too long: 1,001 of 1,000 characters.")).toBeVisible();
+  await expect(button(page, "Send")).toBeDisabled();
+  await review(page, "thread-too-long");
+  await say(page, markup);
+  await expect(page.locator("img[src=x]")).toHaveCount(0);
+});
+
+test("a member reports, blocks and unblocks, and the operator removes a post", async ({
+  device,
+  site,
+}) => {
+  const { page } = device;
+  const spammer = await otherMember(site.url, "Spammer");
+  const request = await spammer.postRequest({ title: "Cheap watches" });
+  await openBoard(page);
+
+  await card(page, "Cheap watches").click();
+  await button(page, "Report or block").click();
+  await button(page, "Report this request").click();
+  await labelled(page, "Reason").selectOption("spam");
+  await review(page, "report");
+  await button(page, "Send").click();
+  await expect(shown(page, "Reported")).toBeVisible();
+  expect((await site.admin("reports")).stdout).toContain("Cheap watches");
+
+  await button(page, "Block Spammer").click();
+  await button(page, "Block").click();
+  await expect(shown(page, "No open requests")).toBeVisible();
+  await button(page, "Safety and support").click();
+  await expect(button(page, /Write to support/)).toContainText("support@example.com");
+  await review(page, "safety");
+  await button(page, "Unblock Spammer").click();
+  await expect(shown(page, "Nobody is blocked")).toBeVisible();
+  await button(page, "Back").click();
+
+  await card(page, "Cheap watches").click();
+  await site.admin("remove-post", request.id);
+  await expect(shown(page, "This request is not on the board any more.")).toBeVisible();
+});
