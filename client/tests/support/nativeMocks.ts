@@ -22,3 +22,21 @@ jest.mock("react-native-maps", () => {
     PROVIDER_GOOGLE: "google",
   };
 });
+jest.mock("expo-secure-store", () => {
+  const kept = new Map();
+  return {
+    getItemAsync: async (key) => kept.get(key) ?? null,
+    setItemAsync: async (key, value) => void kept.set(key, value),
+    deleteItemAsync: async (key) => void kept.delete(key),
+  };
+});
+jest.mock("expo-network", () => ({
+  getNetworkStateAsync: async () => ({ isConnected: false }),
+  addNetworkStateListener: () => ({ remove() {} }),
+}));
+jest.mock("socket.io-client", () => {
+  const { io } = jest.requireActual("socket.io-client");
+  const neverConnecting = (url, options) =>
+    Object.assign(io(url, { ...options, autoConnect: false }), { connect() {} });
+  return { io: neverConnecting };
+});

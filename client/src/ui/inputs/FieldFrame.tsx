@@ -1,5 +1,5 @@
 import { createContext, type PropsWithChildren, type ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Hairline } from "@/ui/Section";
 import { Text } from "@/ui/Text";
 import { themed } from "@/ui/theme";
@@ -25,13 +25,19 @@ interface Props extends FieldProps {
   stacked?: boolean;
   /** The control needs this much room; without it, it drops below the label. */
   controlWidth?: number;
+  /** The control sits in a box of its own, so that a column of figures lines up. */
+  boxed?: boolean;
   focused?: boolean;
 }
 
+/** Holds "12,345,678" and a currency. */
+const BOX_WIDTH = 148;
+
 /** A form row: label, control, and beneath them whatever there is to say about it. */
 export function FieldFrame(props: PropsWithChildren<Props>) {
-  const { label, hint, warning, error, stacked, controlWidth = 104, focused } = props;
+  const { label, hint, warning, error, stacked, controlWidth = 104, boxed, focused } = props;
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const labelTone = error ? "danger" : focused ? "accent" : undefined;
   return (
     <View style={styles.frame}>
@@ -45,10 +51,23 @@ export function FieldFrame(props: PropsWithChildren<Props>) {
         </>
       ) : (
         <View style={styles.line}>
-          <Text variant="field" tone={labelTone} style={styles.label}>
+          <Text
+            variant="field"
+            tone={labelTone}
+            style={[styles.label, boxed && styles.wrappingLabel]}
+          >
             {label}
           </Text>
-          <View style={[styles.control, { flexBasis: controlWidth }]}>{props.children}</View>
+          <View
+            style={[
+              styles.control,
+              boxed
+                ? [styles.box, labelTone && styles[labelTone], { width: BOX_WIDTH * fontScale }]
+                : { flexBasis: controlWidth },
+            ]}
+          >
+            {props.children}
+          </View>
         </View>
       )}
       {error ? (
@@ -71,7 +90,7 @@ export function FieldFrame(props: PropsWithChildren<Props>) {
   );
 }
 
-const useStyles = themed(() => ({
+const useStyles = themed((theme) => ({
   frame: { paddingHorizontal: 16, paddingVertical: 2 },
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 12 },
   label: { flexShrink: 1, paddingVertical: 8 },
@@ -85,5 +104,19 @@ const useStyles = themed(() => ({
     justifyContent: "flex-end",
     gap: 6,
   },
+  wrappingLabel: { flexGrow: 1, flexBasis: 90 },
+  box: {
+    flexGrow: 0,
+    minHeight: 38,
+    marginVertical: 4,
+    marginRight: -8,
+    paddingHorizontal: 8,
+    borderRadius: 8,
+    borderWidth: 1,
+    borderColor: theme.page,
+    backgroundColor: theme.page,
+  },
+  accent: { borderColor: theme.accent },
+  danger: { borderColor: theme.danger },
   note: { paddingBottom: 8 },
 }));

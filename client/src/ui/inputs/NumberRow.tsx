@@ -60,6 +60,7 @@ export function NumberRow({
   return (
     <FieldFrame
       {...field}
+      boxed
       focused={focused}
       hint={twoReadings ? `Read as ${textOf(value, true)}.` : field.hint}
     >
@@ -84,11 +85,11 @@ export function NumberRow({
         }}
         style={styles.number}
       />
-      {unit ? <Text tone="textSecondary">{unit}</Text> : null}
+      {unit ? <Text variant="secondary">{unit}</Text> : null}
     </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  number: { flex: 1, width: 0, textAlign: "right", fontWeight: "600" },
+  number: { flex: 1, width: 0, marginVertical: -4, textAlign: "right", fontWeight: "600" },
 });
