@@ -6,8 +6,8 @@ import {
   type EventType,
 } from "@maritime/domain/laytime/terms";
 import type { Fault } from "@maritime/domain/laytime/timeline";
-import { StyleSheet, View } from "react-native";
 import { useWatch } from "react-hook-form";
+import { View } from "react-native";
 import { FieldAction } from "@/fleet/components/FieldAction";
 import { NumberField, SelectField, TextField } from "@/forms/fields";
 import { useLaytimeForm } from "@/laytime/hooks/useLiveLaytime";
@@ -15,6 +15,7 @@ import { Button } from "@/ui/Button";
 import { SwitchRow } from "@/ui/inputs/choiceRows";
 import { ValueRow } from "@/ui/Row";
 import { Hairline } from "@/ui/Section";
+import { themed } from "@/ui/theme";
 import { TimeField } from "./TimeField";
 
 const TYPES = EVENT_TYPES.map((value) => ({
@@ -31,6 +32,7 @@ interface Props {
 }
 
 export function EventFields({ position, index, faults, onRemove, onDone }: Props) {
+  const styles = useStyles();
   const { control, setValue } = useLaytimeForm();
   const at = `ports.${position}.events.${index}` as const;
   const [event, zone, callRule, mainRule] = useWatch({
@@ -51,6 +53,7 @@ export function EventFields({ position, index, faults, onRemove, onDone }: Props
 
   return (
     <View role="group" aria-label={`Event ${index + 1}`}>
+      <View style={styles.openMark} />
       <SelectField
         control={control}
         name={`${at}.type`}
@@ -96,11 +99,12 @@ export function EventFields({ position, index, faults, onRemove, onDone }: Props
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed((theme) => ({
+  openMark: { position: "absolute", top: 0, bottom: 0, width: 3, backgroundColor: theme.accent },
   actions: {
     flexDirection: "row",
     justifyContent: "space-between",
     paddingVertical: 8,
     paddingRight: 16,
   },
-});
+}));
