@@ -115,7 +115,15 @@ export class DeviceSync {
   /** Removes every trace of an account, unsent changes included. */
   async forget(account: AccountRef): Promise<void> {
     const isOpen = this.engine && isSameAccount(account, this.engine.account);
-    await (isOpen ? this.requireEngine() : this.open(account)).clear({ keepUnsent: false });
+    const engine = isOpen ? this.requireEngine() : this.open(account);
+    try {
+      await engine.clear({ keepUnsent: false });
+    } catch (error) {
+      // Its next call is told of the deletion again.
+      if (this.engine === engine) this.switchTo(null);
+      this.followSession();
+      throw error;
+    }
   }
 
   /** An engine that sends nothing until it is told of a token. */
