@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { routeChoiceSchema } from "../distance/choice";
 import { calculationFields } from "../fleet/frozen";
 import { exact } from "../numbers/exact";
 import { EVEN_IF_UNFINISHED } from "../records/asTyped";
@@ -33,7 +34,9 @@ export const bunkerPlanSchema = openObject({
   ).default(10),
   /** Simple mode's input. A plan keeps both inputs, so that changing mode loses neither. */
   legs: z.array(legSchema).max(MAX_LEGS, `A plan holds up to ${MAX_LEGS} legs.`).default([]),
-  /** Route mode's input. */
+  /** Route mode's inputs, and the route that was measured from them. */
+  routeChoice: blankable(routeChoiceSchema),
+  routeCondition: z.enum(CONDITIONS).default("laden"),
   route: blankable(bunkerRouteSchema),
 });
 

@@ -4,10 +4,10 @@ import { ecaCrossings, type EcaCrossing } from "./ecaCrossings";
 import type { PassageId } from "./passages";
 import { findPath } from "./router/findPath";
 import { isAtSea } from "./router/wayOut";
-import { densify, pathNm, spotAt } from "./sphere";
+import { arcNm, between, densify, pathNm, spotAt } from "./sphere";
 
 /** A leg this short looks the same as a great circle and as a straight line on any map. */
-const LINE_STEP_NM = 30;
+export const LINE_STEP_NM = 30;
 
 export interface RouteEnd extends Position {
   /** A listed port may lie ashore or up a river. Any other position must be at sea. */
@@ -44,7 +44,7 @@ export function findSeaRoute(chart: SeaChart, query: RouteQuery): SeaRoute | Rou
   );
   if (ashore.length > 0) return { error: "NOT_AT_SEA", ends: ashore };
 
-  const path = findPath(chart, spots.from, spots.to, query.closed);
+  const path = findPath(chart, spots.from, spots.to, { closed: query.closed });
   if (!path) return { error: "NO_ROUTE" };
 
   const line = densify(path.turns, LINE_STEP_NM);
@@ -58,4 +58,15 @@ export function findSeaRoute(chart: SeaChart, query: RouteQuery): SeaRoute | Rou
     passages: path.passages,
     line: line.map(({ lat, lon }) => [lat, lon]),
   };
+}
+
+/** The position that lies some miles along a route. */
+export function positionAlong({ line }: SeaRoute, nm: number): Position {
+  const spots = line.map(([lat, lon]) => spotAt(lat, lon));
+  for (let index = 1; index < spots.length; index++) {
+    const legNm = arcNm(spots[index - 1]!, spots[index]!);
+    if (nm < legNm) return between(spots[index - 1]!, spots[index]!, nm / legNm);
+    nm -= legNm;
+  }
+  return spots[spots.length - 1]!;
 }

@@ -1,18 +1,39 @@
+import { useWatch } from "react-hook-form";
 import { BUNKER_FIELDS } from "@/bunkers/labels";
+import { RouteInputs } from "@/bunkers/route/RouteInputs";
+import { useRouteChoice } from "@/distance/hooks/useRouteChoice";
 import { CalculatorScreen } from "@/fleet/calculations/CalculatorScreen";
 import { type CalculatorRoute, useCalculation } from "@/fleet/calculations/useCalculation";
 import { ConsumptionFields, VesselAndSpeeds } from "@/fleet/calculations/vesselFields";
-import { NumberField } from "@/forms/fields";
+import { NumberField, SegmentedField } from "@/forms/fields";
 import { Section } from "@/ui/Section";
 import { BunkerResult } from "./BunkerResult";
 import { LegFields } from "./LegFields";
 
-export function BunkerPlanner(route: CalculatorRoute) {
-  const editor = useCalculation("bunker-plans", route, { start: { legs: [{}] } });
+const MODES = [
+  { value: "simple", label: "Simple" },
+  { value: "route", label: "Route" },
+] as const;
+
+function VoyageInputs() {
+  return useWatch({ name: "mode" }) === "route" ? <RouteInputs /> : <LegFields />;
+}
+
+/** `fromDistance` starts a fresh plan on the route that the Distance screen has. */
+export function BunkerPlanner({
+  fromDistance,
+  ...route
+}: CalculatorRoute & { fromDistance: boolean }) {
+  const routeChoice = useRouteChoice();
+  const start = { legs: [{}], ...(fromDistance && { mode: "route", routeChoice }) };
+  const editor = useCalculation("bunker-plans", route, { start });
   return (
     <CalculatorScreen editor={editor} result={<BunkerResult />}>
       <VesselAndSpeeds />
-      <LegFields />
+      <Section>
+        <SegmentedField name="mode" label="Mode" options={MODES} />
+      </Section>
+      <VoyageInputs />
       <Section
         title="Remaining on board (ROB)"
         footer="The margin is the share of ROB that is held back."

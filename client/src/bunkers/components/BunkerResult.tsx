@@ -1,6 +1,7 @@
 import { FUELS } from "@maritime/domain/bunkers/fuel";
 import { calculateBunkers } from "@maritime/domain/bunkers/result";
 import { BUNKER_FIELDS } from "@/bunkers/labels";
+import { RouteOutcome } from "@/bunkers/route/RouteOutcome";
 import { Lacks } from "@/fleet/calculations/Lacks";
 import { useLive } from "@/fleet/calculations/useLive";
 import { fixed } from "@/ui/format";
@@ -41,6 +42,7 @@ export function BunkerResult() {
           <Notice status="success">The ROB is enough, with the margin left on arrival.</Notice>
         )}
       </Section>
+      {plan.mode === "route" && <RouteOutcome plan={plan} shortfall={result.shortfall} />}
       <Section footer="Required is the burn ÷ (1 − margin), so that the margin is still on board at the end.">
         <ValueRow label="Sea days" value={fixed(result.seaDays, 2)} />
         <ValueRow label="IFO burnt" value={tonnes(result.ifo.burnT)} />

@@ -1,12 +1,10 @@
-import { CONDITION_LABELS, CONDITIONS } from "@maritime/domain/bunkers/fuel";
 import { type BunkerPlan, MAX_LEGS } from "@maritime/domain/bunkers/plan";
 import { useFieldArray } from "react-hook-form";
 import { BUNKER_FIELDS } from "@/bunkers/labels";
+import { CONDITION_OPTIONS } from "@/fleet/conditions";
 import { NumberField, SegmentedField } from "@/forms/fields";
 import { Button, IconButton } from "@/ui/Button";
 import { Section } from "@/ui/Section";
-
-const CONDITION_OPTIONS = CONDITIONS.map((value) => ({ value, label: CONDITION_LABELS[value] }));
 
 export function LegFields() {
   const { fields, append, remove } = useFieldArray<BunkerPlan, "legs">({ name: "legs" });

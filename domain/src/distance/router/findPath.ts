@@ -2,7 +2,7 @@ import type { SeaChart } from "../chart/seaChart";
 import type { PassageId } from "../passages";
 import { arcNm, type Spot } from "../sphere";
 import { findBoardings, type Boarding } from "./boarding";
-import { passagesOn, searchGraph } from "./search";
+import { passagesOn, searchGraph, type Constraints } from "./search";
 import { tighten, type Turn } from "./tighten";
 import { findWayOut, joinInshore, type WayOut } from "./wayOut";
 
@@ -24,12 +24,7 @@ function turnsUpTo(way: WayOut, boardings: Boarding[], waypoint: number): Turn[]
   return [...way.path, ...via].map(plainTurn);
 }
 
-function solve(
-  chart: SeaChart,
-  from: Spot,
-  to: Spot,
-  closed: readonly PassageId[],
-): SeaPath | null {
+function solve(chart: SeaChart, from: Spot, to: Spot, constraints: Constraints): SeaPath | null {
   if (arcNm(from, to) <= SAME_HARBOUR_NM) return { turns: [from, to], passages: [] };
   const departure = findWayOut(chart, from);
   const arrival = findWayOut(chart, to);
@@ -39,7 +34,7 @@ function solve(
 
   const starts = findBoardings(chart, departure);
   const goals = findBoardings(chart, arrival);
-  const way = searchGraph(chart, starts, goals, closed);
+  const way = searchGraph(chart, starts, goals, constraints);
   if (!way) return null;
   const turns = tighten(chart, [
     ...turnsUpTo(departure, starts, way[0]!),
@@ -54,10 +49,10 @@ export function findPath(
   chart: SeaChart,
   from: Spot,
   to: Spot,
-  closed: readonly PassageId[],
+  constraints: Constraints,
 ): SeaPath | null {
   // A pair is always solved from its western end, so the way back is the same line.
-  if ((from.lon - to.lon || from.lat - to.lat) <= 0) return solve(chart, from, to, closed);
-  const back = solve(chart, to, from, closed);
+  if ((from.lon - to.lon || from.lat - to.lat) <= 0) return solve(chart, from, to, constraints);
+  const back = solve(chart, to, from, constraints);
   return back && { turns: back.turns.reverse(), passages: back.passages.reverse() };
 }

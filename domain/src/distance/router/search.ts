@@ -7,12 +7,18 @@ import { BEYOND_REACH_NM, lowerBound } from "./lowerBound";
 /** Marks a waypoint as done: no way to it can be shorter than this. */
 const SETTLED = -1;
 
+export interface Constraints {
+  closed: readonly PassageId[];
+  /** The search gives up on ways that are longer than this. */
+  limitNm?: number;
+}
+
 /** The waypoints of the shortest way from any start to any goal, by A*; null when there is none. */
 export function searchGraph(
   chart: SeaChart,
   starts: readonly Boarding[],
   goals: readonly Boarding[],
-  closed: readonly PassageId[],
+  { closed, limitNm = Infinity }: Constraints,
 ): number[] | null {
   if (starts.length === 0 || goals.length === 0) return null;
   const { size } = chart.waypoints;
@@ -37,7 +43,7 @@ export function searchGraph(
   for (const { waypoint, nm } of starts) reach(waypoint, nm, -1);
 
   let last = -1;
-  let shortestNm = Infinity;
+  let shortestNm = limitNm;
   while (queue.length > 0 && queue.peekValue()! < shortestNm) {
     const from = queue.pop()!;
     const soFar = sailed[from]!;

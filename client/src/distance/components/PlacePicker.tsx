@@ -1,0 +1,78 @@
+import type { Place } from "@maritime/domain/distance/choice";
+import type { Position } from "@maritime/domain/ports/port";
+import { useEffect, useRef, useState } from "react";
+import { readDevicePosition } from "@/distance/devicePosition";
+import { placeAt, placeOfPort } from "@/distance/places";
+import { PortPicker } from "@/ports/components/PortPicker";
+import { Button, Cluster } from "@/ui/Button";
+import { reasonOf } from "@/ui/dialog";
+import { Notice } from "@/ui/Notice";
+import { PositionSheet } from "./PositionSheet";
+
+interface Props {
+  label: string;
+  value: Place | null;
+  error?: string;
+  onChange: (place: Place | null) => void;
+}
+
+/** An end of a route: a port, a typed position or this device's own. */
+export function PlacePicker({ value, onChange, ...field }: Props) {
+  return (
+    <PortPicker
+      {...field}
+      placeholder="Port or position"
+      value={value?.portId ?? null}
+      otherValue={value?.name}
+      onChange={(port) => onChange(port && placeOfPort(port))}
+      extra={(_query, close) => (
+        <PositionChoices
+          onPick={(position) => {
+            close();
+            onChange(placeAt(position));
+          }}
+        />
+      )}
+    />
+  );
+}
+
+function PositionChoices({ onPick }: { onPick: (position: Position) => void }) {
+  const [typing, setTyping] = useState(false);
+  const [locating, setLocating] = useState(false);
+  const [failure, setFailure] = useState<string | null>(null);
+  // A fix that arrives after a port was picked instead must not replace it.
+  const isOpen = useRef(true);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => void (isOpen.current = false);
+  }, []);
+
+  async function locate(): Promise<void> {
+    setLocating(true);
+    setFailure(null);
+    try {
+      const position = await readDevicePosition();
+      if (isOpen.current) onPick(position);
+    } catch (error) {
+      setFailure(reasonOf(error));
+    }
+    setLocating(false);
+  }
+
+  return (
+    <>
+      <Cluster>
+        <Button
+          small
+          icon="edit-location-alt"
+          label="Type a position"
+          onPress={() => setTyping(true)}
+        />
+        <Button small icon="my-location" label="My position" busy={locating} onPress={locate} />
+      </Cluster>
+      {failure && <Notice status="danger">{failure}</Notice>}
+      {typing && <PositionSheet onPick={onPick} onClose={() => setTyping(false)} />}
+    </>
+  );
+}
