@@ -47,7 +47,7 @@ const rows = places.map((place): CatalogueRow => {
 const countries = Object.fromEntries(COASTAL_COUNTRIES.map((code) => [code, countryName(code)]));
 writeFileSync(
   new URL("../../domain/data/ports.json", import.meta.url),
-  `{"countries":${JSON.stringify(countries)},\n"zones":${JSON.stringify(zones)},\n"ports":[\n` +
+  `{"date":"${new Date().toISOString().slice(0, 10)}",\n"countries":${JSON.stringify(countries)},\n"zones":${JSON.stringify(zones)},\n"ports":[\n` +
     `${rows.map((row) => JSON.stringify(row)).join(",\n")}\n]}\n`,
 );
 console.log(`${rows.length} ports`);

@@ -6,6 +6,7 @@ import { LastVesselGate } from "@/fleet/components/LastVesselGate";
 import { AppFrame } from "@/home/components/AppFrame";
 import { RootStack } from "@/home/components/RootStack";
 import { useLiveBoard } from "@/requests/hooks/useLiveBoard";
+import { usePortUpdates } from "@/ports/hooks/usePortUpdates";
 import { SyncGate } from "@/sync/components/SyncGate";
 import { useSyncLifecycle } from "@/sync/hooks/useSyncLifecycle";
 import { CrashScreen } from "@/settings/components/CrashScreen";
@@ -17,6 +18,7 @@ export default function RootLayout() {
   useCrashReports();
   useSyncLifecycle();
   useLiveBoard();
+  usePortUpdates();
   return (
     <AppFrame showTools={useIsAppOpen()}>
       <SessionGate>

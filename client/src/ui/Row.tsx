@@ -22,6 +22,7 @@ interface RowProps {
   chevron?: boolean;
   selected?: boolean;
   onPress?: () => void;
+  onLongPress?: () => void;
 }
 
 /** A row of a list or section. Children go under the subtitle. */
@@ -62,6 +63,7 @@ export function Row(props: PropsWithChildren<RowProps>) {
         <Pressable
           role="button"
           onPress={() => onPress()}
+          onLongPress={props.onLongPress}
           style={({ pressed }) => [styles.body, pressed && styles.pressed]}
         >
           {content}

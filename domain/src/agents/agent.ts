@@ -2,6 +2,7 @@ import * as z from "zod";
 import { blankable, figure, openObject, recordId, requiredText, text } from "../records/fields";
 
 export const MAX_STARS = 5;
+export const MAX_NOTES_LENGTH = 2000;
 
 const phone = text(60).refine((value) => value === "" || /\d.*\d.*\d/.test(value), {
   error: "Enter a phone number, such as +44 20 7946 0123.",
@@ -23,7 +24,7 @@ export const agentSchema = openObject({
   company: text(120).default(""),
   phone: blankable(phone),
   email: blankable(email),
-  notes: text(2000).default(""),
+  notes: text(MAX_NOTES_LENGTH).default(""),
   rating: blankable(
     figure(
       (stars) => Number.isInteger(stars) && stars >= 1 && stars <= MAX_STARS,

@@ -15,6 +15,9 @@ export type CatalogueRow = [
   formerIds?: string[],
 ];
 
+/** The day on which the catalogue was built. */
+export const CATALOGUE_DATE = data.date;
+
 /** The English name of every country with a coast, by ISO 3166-1 code. */
 export const COUNTRY_NAMES: Readonly<Record<string, string>> = data.countries;
 

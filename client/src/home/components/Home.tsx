@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { LikedPortsBlock } from "@/ports/components/LikedPortsBlock";
 import { useRecords } from "@/sync/hooks/useRecords";
 import { Button, IconButton } from "@/ui/Button";
 import { ScrollBody } from "@/ui/layout";
@@ -29,6 +30,7 @@ export function Home() {
           </Section>
         )}
         <ToolTiles />
+        <LikedPortsBlock />
         <ActiveVoyages />
       </ScrollBody>
     </Screen>

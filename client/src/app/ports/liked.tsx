@@ -1,0 +1,1 @@
+export { LikedPorts as default } from "@/ports/components/LikedPorts";

@@ -1,0 +1,93 @@
+import { CATALOGUE_DATE, findCataloguePort } from "@maritime/domain/ports/catalogue";
+import type { Port } from "@maritime/domain/ports/port";
+import { formatPosition } from "@maritime/domain/distance/coordinates";
+import { REGION_LABELS } from "@maritime/domain/ports/regions";
+import { formatDate } from "@maritime/domain/time/wallClock";
+import { router } from "expo-router";
+import { useEffect } from "react";
+import { usePort } from "@/ports/hooks/usePorts";
+import { checkForPortUpdates, usePortUpdateState } from "@/ports/hooks/usePortUpdates";
+import { dateOf, whereabouts } from "@/ports/labels";
+import { useSyncStatus } from "@/sync/hooks/useSyncStatus";
+import { Button, Cluster } from "@/ui/Button";
+import { EmptyState, Loading } from "@/ui/EmptyState";
+import { ScrollBody } from "@/ui/layout";
+import { Notice } from "@/ui/Notice";
+import { ValueRow } from "@/ui/Row";
+import { Screen } from "@/ui/Screen";
+import { Section } from "@/ui/Section";
+import { dayAndTime, useNow } from "@/ui/time";
+import { CongestionPanel } from "./CongestionPanel";
+import { LikeButton } from "./LikeButton";
+import { PortFactsPanel } from "./PortFactsPanel";
+import { SeaMap } from "./SeaMap";
+import { WeatherPanel } from "./WeatherPanel";
+
+function positionSource(port: Port): string {
+  const bundled = findCataloguePort(port.id);
+  if (bundled?.lat === port.lat && bundled.lon === port.lon) {
+    return `Bundled catalogue of ${formatDate(CATALOGUE_DATE, "d MMM yyyy")}.`;
+  }
+  return `Imported on this server, ${formatDate(port.updatedAt ?? CATALOGUE_DATE, "d MMM yyyy")}.`;
+}
+
+function Details({ port }: { port: Port }) {
+  const { id, lat, lon, name, aliases } = port;
+  const today = dateOf(useNow());
+  const { online } = useSyncStatus();
+  const { checkedAt } = usePortUpdateState();
+  return (
+    <Screen title={name} subtitle={whereabouts(port)} actions={<LikeButton port={port} />}>
+      <ScrollBody>
+        {!online && (
+          <Notice>
+            {checkedAt
+              ? `Offline. Showing data last updated ${dayAndTime(checkedAt)}.`
+              : "Offline. Showing the bundled catalogue until there is a link."}
+          </Notice>
+        )}
+        <Section bare>
+          <SeaMap pins={[{ lat, lon, label: name }]} height={200} />
+          <Cluster>
+            <Button
+              small
+              label="Distance from here"
+              onPress={() => router.push(`/distance?from=${id}`)}
+            />
+            <Button small label="Agents here" onPress={() => router.push(`/agents?portId=${id}`)} />
+            <Button
+              small
+              label="Requests here"
+              onPress={() => router.push(`/requests?portId=${id}`)}
+            />
+          </Cluster>
+        </Section>
+        <WeatherPanel portId={id} />
+        <CongestionPanel portId={id} />
+        <PortFactsPanel port={port} today={today} />
+        <Section title="Location" footer={`${positionSource(port)} Not for navigation.`}>
+          <ValueRow label="Position" value={formatPosition(port)} />
+          <ValueRow label="Time zone" value={port.tz.replace(/_/g, " ")} />
+          <ValueRow label="Region" value={REGION_LABELS[port.region]} />
+          {aliases.length > 0 && <ValueRow label="Also found as" value={aliases.join(", ")} />}
+        </Section>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+export function PortDetail({ id }: { id: string }) {
+  const port = usePort(id);
+  const { loaded } = usePortUpdateState();
+  useEffect(checkForPortUpdates, [id]);
+  if (port) return <Details port={port} />;
+  return (
+    <Screen title="Port">
+      {loaded ? (
+        <EmptyState message="This port is not on this device. Search for it in the Ports list." />
+      ) : (
+        <Loading />
+      )}
+    </Screen>
+  );
+}
