@@ -51,6 +51,7 @@ function ranker(query: string): (entry: Entry<unknown>) => number {
     .split(" ")
     .filter((word) => !FILLER.test(word))
     .map((word) => ` ${word}`);
+  const bare = joined(terms.join(""));
 
   return (entry) => {
     if (entry.codes.includes(whole)) return 0;
@@ -65,7 +66,8 @@ function ranker(query: string): (entry: Entry<unknown>) => number {
       const term = terms[index]!;
       if (!entry.words.includes(term) && !entry.country.includes(term)) return -1;
     }
-    return terms.length > 0 ? 7 : -1;
+    if (bare === "") return -1;
+    return entry.name === bare ? 2 : 7;
   };
 }
 
