@@ -1,6 +1,7 @@
 import { roundTo } from "../../numbers/round";
-import type { FigureName } from "../figures";
-import { isInPort, type Entry } from "./duties";
+
+import { isInPort } from "./dutyLabels";
+import { findingOf, type Entry } from "./entries";
 import {
   ask,
   choiceOf,
@@ -25,10 +26,6 @@ type Condition = (typeof CONDITIONS)[number];
 const MAX_GENERATOR_TPD = 6;
 /** Less than this a day is never a main engine. */
 const MIN_MAIN_ENGINE_TPD = 2;
-
-export function findingOf(figure: FigureName, { value, start, end }: Entry): Finding {
-  return { figure, value, start, end };
-}
 
 interface Roles {
   speeds: Entry[];

@@ -1,6 +1,6 @@
 import { VESSEL_FIGURES } from "../figures";
 import { ask, choiceOf, combine, settle, type Finding, type Reading } from "./findings";
-import type { Claim } from "./labels";
+import type { Claim } from "./particulars";
 import { convert, measure } from "./measure";
 import { is, type Token } from "./tokens";
 

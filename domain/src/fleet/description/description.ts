@@ -2,14 +2,16 @@ import { formatPlain } from "../../numbers/format";
 import { isImoNumber } from "../imo";
 import { readAtSea } from "./atSea";
 import { readCapacity } from "./capacity";
-import { assignDuties } from "./duties";
+import { crossCheck } from "./crossCheck";
+import { findEntries } from "./entries";
 import { combine, cover, settle, type Finding, type Reading, type Span } from "./findings";
 import { readInPort } from "./inPort";
-import { claimNumbers, type Claim } from "./labels";
+import { claimNumbers } from "./labels";
 import { readLoadLine } from "./loadLine";
 import { measure } from "./measure";
 import { findNames, guessName, type Naming } from "./names";
-import { findRates } from "./rates";
+
+import type { Claim } from "./particulars";
 import { tokenize, type Token } from "./tokens";
 
 export const MAX_DESCRIPTION_LENGTH = 20_000;
@@ -60,15 +62,17 @@ function describe(tokens: Token[], name: Quoted | null): Description {
     );
 
   const claimed = new Set(claims.flatMap(({ label, number }) => [label, number]));
-  const sets = assignDuties(tokens, findRates(tokens, claimed), claimed);
-  const reading = combine([
-    loadLine,
-    single("constants", "constantsT"),
-    readCapacity(tokens, claims, dwt),
-    single("loa", "loaM"),
-    readAtSea(tokens, sets),
-    readInPort(sets),
-  ]);
+  const sets = findEntries(tokens, claimed);
+  const reading = crossCheck(
+    combine([
+      loadLine,
+      single("constants", "constantsT"),
+      readCapacity(tokens, claims, dwt),
+      single("loa", "loaM"),
+      readAtSea(tokens, sets),
+      readInPort(sets),
+    ]),
+  );
   return { name, ...readImo(tokens, claims), ...reading };
 }
 

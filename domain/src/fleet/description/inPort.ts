@@ -1,6 +1,6 @@
 import { VESSEL_FIGURES } from "../figures";
-import { findingOf } from "./atSea";
-import { isInPort, type Duty, type Entry } from "./duties";
+import { isInPort, type Duty } from "./dutyLabels";
+import { findingOf, type Entry } from "./entries";
 import { ask, choiceOf, combine, settle, type Reading } from "./findings";
 
 const LABELS: Partial<Record<Duty, string>> = {

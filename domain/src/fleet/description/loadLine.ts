@@ -1,9 +1,10 @@
 import { roundTo } from "../../numbers/round";
 import { ask, choiceOf, combine, settle, type Finding, type Reading } from "./findings";
-import { looksLikeYear, valueAs, type Claim } from "./labels";
+import { looksLikeYear, valueAs, type Claim } from "./particulars";
 import { measure } from "./measure";
 import { at, bond, indexesWhere, pairUp, skip, type Stretch } from "./pairing";
 import { is, numberRun, type Token } from "./tokens";
+import { claimUnlabelled } from "./unlabelled";
 
 const TONNES_PER_LONG_TON = 1.0160469088;
 
@@ -15,95 +16,6 @@ interface LoadLine extends Stretch {
 
 const isSeason = (token: Token | undefined) => is(token, "summer", "otherLoadLine");
 const isLoad = ({ particular }: Claim) => particular === "dwt" || particular === "draft";
-
-/** Figures that no label names: the draft in "58,328 DWT on 12.8 m", and both after "Summer". */
-function claimUnlabelled(tokens: Token[], claims: Claim[]): Claim[] {
-  const claimed = new Map(claims.map((claim) => [claim.number, claim.particular]));
-  const found: Claim[] = [];
-  const add = (particular: "dwt" | "draft", number: number) => {
-    claimed.set(number, particular);
-    found.push({ particular, label: number, number });
-  };
-  const couldBe = (particular: "dwt" | "draft", index: number) =>
-    (claimed.get(index) ?? particular) === particular &&
-    valueAs(particular, tokens[index]) !== null;
-  const isDraftAfter = (weight: number, index: number) =>
-    couldBe("draft", index) &&
-    (tokens[index]?.unit !== null ||
-      isSeason(tokens[index + 1]) ||
-      (claimed.has(weight) && is(tokens[index - 1], "on")));
-
-  for (const index of indexesWhere(tokens, (token) => is(token, "number"))) {
-    const besideSeason =
-      isSeason(tokens[skip(tokens, index + 1, 1, "open")]) ||
-      isSeason(tokens[skip(tokens, index - 1, -1, "colon", "dash", "close")]);
-    const unit = tokens[index]?.unit;
-    if (
-      couldBe("dwt", index) &&
-      (claimed.has(index) || (unit !== "k" && !looksLikeYear(tokens[index])))
-    ) {
-      const next = skip(
-        tokens,
-        index + 1,
-        1,
-        "dwt",
-        "summer",
-        "otherLoadLine",
-        "open",
-        "close",
-        "tonnes",
-        "on",
-        "slash",
-        "comma",
-        "dash",
-        "draft",
-      );
-      const hasDraft = isDraftAfter(index, next);
-      const isLoadLine = hasDraft && (is(tokens[next - 1], "on") || isSeason(tokens[next + 1]));
-      if (!claimed.has(index) && (besideSeason || isLoadLine)) add("dwt", index);
-      if (claimed.has(index) && hasDraft && !claimed.has(next)) add("draft", next);
-    } else if (!claimed.has(index) && besideSeason && couldBe("draft", index)) {
-      if (unit !== null || /[.,]/.test(tokens[index]?.text ?? "")) add("draft", index);
-    }
-  }
-  return found;
-}
-
-/** A questionnaire's row: "Summer: 6.01 m 12.80 m 49,999 MT 60,310 MT". */
-function readLoadLineRow(tokens: Token[]): Claim[] {
-  const headings = tokens.findIndex(({ text }) => text === "freeboard");
-  const row = tokens.findIndex(
-    (token, index) => index > headings && is(token, "summer") && is(tokens[index - 1], "newline"),
-  );
-  if (headings < 0 || row < 0) return [];
-  const columns = tokens
-    .slice(
-      headings,
-      skip(
-        tokens,
-        headings,
-        1,
-        "otherLength",
-        "draft",
-        "dwt",
-        "otherTonnage",
-        "tpc",
-        "comma",
-        "slash",
-      ),
-    )
-    .filter((token) => !is(token, "comma", "slash"));
-  const first = skip(tokens, row + 1, 1, "colon", "comma");
-  const numbers = indexesWhere(
-    tokens.slice(first, skip(tokens, first, 1, "number", "comma", "slash")),
-    (token) => is(token, "number"),
-  ).map((offset) => first + offset);
-  if (numbers.length !== columns.length) return [];
-  return (["dwt", "draft"] as const).flatMap((particular) => {
-    const number = numbers[columns.findIndex((column) => is(column, particular))] ?? -1;
-    return valueAs(particular, tokens[number]) === null ? [] : [{ particular, label: row, number }];
-  });
-}
 
 /** "DWT summer/winter 58,328/56,810" gives the summer figure; with no seasons, both are offered. */
 function spreadOverSeasons(tokens: Token[], claim: Claim, claimed: Set<number>): LoadLine[] {
@@ -215,8 +127,7 @@ function settleDeadweight(tokens: Token[], claims: Claim[]): Reading {
 
 /** Summer deadweight and draft, told apart from the winter, tropical and fresh water figures. */
 export function readLoadLine(tokens: Token[], labelled: Claim[]): Reading & { claims: Claim[] } {
-  const row = readLoadLineRow(tokens);
-  const claims = [...labelled, ...(row.length > 0 ? row : claimUnlabelled(tokens, labelled))];
+  const claims = [...labelled, ...claimUnlabelled(tokens, labelled)];
   const claimed = new Set(claims.map(({ number }) => number));
   const lines = joinLoadLines(
     tokens,

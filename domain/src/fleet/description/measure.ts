@@ -1,8 +1,9 @@
 import { roundTo } from "../../numbers/round";
 import { CBM_PER_CUBIC_FOOT, type FigureName } from "../figures";
 import { cover, type Finding } from "./findings";
-import { unitFor, valueAs, type Claim } from "./labels";
-import type { Token } from "./tokens";
+import { skip } from "./pairing";
+import { valueAs, type Claim } from "./particulars";
+import { numberRun, unitOf, type Token } from "./tokens";
 import type { Unit } from "./vocabulary";
 
 /** Units that are turned into ours: by what factor, to how many places, and into which. */
@@ -27,6 +28,14 @@ const TWIN_REACH = 8;
 export function convert(value: number, unit: Unit | null): number {
   const conversion = unit && CONVERSIONS[unit];
   return conversion ? roundTo(value * conversion.factor, conversion.places) : value;
+}
+
+/** A number's own unit, else the one that ends its list, else one that its label names. */
+function unitFor(tokens: Token[], { label, number }: Claim, among: Unit[]): Unit | null {
+  const listed = numberRun(tokens, number, "slash", "times").map((index) => tokens[index]?.unit);
+  const next = unitOf(tokens[skip(tokens, number + 1, 1, "open")]);
+  const named = tokens.slice(Math.min(label, number), number).map(unitOf);
+  return [...listed, next, ...named].find((unit) => unit && among.includes(unit)) ?? null;
 }
 
 /** A claimed number in our unit, and the unit that the text gave it in, if it gave one. */

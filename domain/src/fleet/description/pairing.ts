@@ -101,3 +101,8 @@ export function skip(tokens: Token[], from: number, step: 1 | -1, ...skipped: Te
   while (Math.abs(index - from) < MAX_GAP && is(tokens[index], ...skipped)) index += step;
   return index;
 }
+
+/** Whether any of the terms stands between two stretches. */
+export function gapHas(tokens: Token[], from: Stretch, to: Stretch, ...terms: Term[]): boolean {
+  return tokens.slice(from.last + 1, to.first).some((token) => is(token, ...terms));
+}

@@ -98,6 +98,30 @@ function isIdle(token: Token, before: Token | undefined, afterFiller: boolean): 
 
 const ENDINGS: Term[] = ["laden", "ballast", "idle", "working", "port", "sea", "ifo", "mgo"];
 
+/** Words whose meaning hangs on their neighbours. */
+function inContext(
+  token: Token,
+  tokens: Token[],
+  nextTerms: () => readonly Term[] | undefined,
+): Token {
+  // "No MDO" and "MDO nil" are a burn of 0; the "no" of "IMO no" says nothing.
+  if (is(token, "nil")) {
+    const isZero = token.text !== "no" || nextTerms()?.includes("mgo");
+    return isZero
+      ? { ...token, terms: ["number"], readings: [0] }
+      : { ...token, terms: ["filler"] };
+  }
+  // "I" and "W" are idle and working only just after "port", or as "I/W".
+  if (token.text === "i" || (token.text === "w" && token.end === token.start + 1)) {
+    const isInPort = tokens.slice(-MAX_PORT_REACH).some((other) => is(other, "port", "idle"));
+    const startsList = token.text === "i" && nextTerms()?.includes("slash");
+    if (!isInPort && !startsList) return { ...token, terms: ["word"] };
+  }
+  return token;
+}
+
+const MAX_PORT_REACH = 10;
+
 /** Cuts a text into numbers with their units, the trade's terms, other words and marks. */
 export function tokenize(text: string): Token[] {
   const pieces = cut(text);
@@ -108,21 +132,19 @@ export function tokenize(text: string): Token[] {
     const listed = lookUp(pieces, index);
     const terms = listed?.terms ?? termsOfUnlisted(piece.text);
     index = listed?.last ?? index;
-    const token: Token = {
-      text: piece.text,
-      start: piece.start,
-      end: pieces[index]?.end ?? piece.end,
-      terms,
-      readings: terms[0] === "number" ? readingsOf(piece.text) : [],
-      unit: null,
-    };
+    const readings = terms[0] === "number" ? readingsOf(piece.text) : [];
+    const end = pieces[index]?.end ?? piece.end;
+    const token = inContext(
+      { text: piece.text, start: piece.start, end, terms, readings, unit: null },
+      tokens,
+      () => lookUp(pieces, index + 1)?.terms,
+    );
 
     const before = tokens[tokens.length - 1];
-    const unit = unitOf(token);
-    if (unit && before && is(before, "number") && !before.unit) {
-      before.unit = unit;
-      before.end = token.end;
-    } else if (is(token, "on") && is(before, "newline", "stop")) {
+    const unit = before && is(before, "number") && !before.unit ? unitOf(token) : null;
+    if (before && unit) {
+      Object.assign(before, { unit, end });
+    } else if (is(token, "on", "plus") && is(before, "newline", "stop")) {
       tokens[tokens.length - 1] = token;
     } else if (!is(token, "filler") && !isIdle(token, before, afterFiller)) {
       tokens.push(token);
@@ -147,4 +169,13 @@ const MAX_RUN = 6;
 /** The first of a number's readings that lies in a range. */
 export function readingWithin(token: Token | undefined, min: number, max: number): number | null {
   return token?.readings.find((value) => value >= min && value <= max) ?? null;
+}
+
+/** The indexes of each line's tokens. */
+export function linesOf(tokens: Token[]): number[][] {
+  const lines: number[][] = [[]];
+  tokens.forEach((token, index) =>
+    is(token, "newline") ? lines.push([]) : lines[lines.length - 1]?.push(index),
+  );
+  return lines;
 }

@@ -1,0 +1,97 @@
+import { looksLikeYear, valueAs, type Claim } from "./particulars";
+import { isKnots } from "./lists";
+import { indexesWhere, skip } from "./pairing";
+import { is, linesOf, type Token } from "./tokens";
+import { BRACKETS, SEASONS, type Term } from "./vocabulary";
+
+type Load = "dwt" | "draft";
+
+const DWT_TO_DRAFT: Term[] = [
+  "dwt",
+  "draft",
+  "tonnes",
+  "on",
+  "slash",
+  "comma",
+  "dash",
+  ...SEASONS,
+  ...BRACKETS,
+];
+const COLUMNS: Term[] = ["otherLength", "draft", "dwt", "otherTonnage", "tpc"];
+
+function isBesideSeason(tokens: Token[], index: number): boolean {
+  const after = tokens[skip(tokens, index + 1, 1, "open")];
+  return (
+    is(after, ...SEASONS) ||
+    is(tokens[skip(tokens, index - 1, -1, "colon", "dash", "close")], ...SEASONS)
+  );
+}
+
+/** The draft in "58,328 DWT on 12.8 m", and either figure beside "Summer" or "SSW". */
+function claimByPlace(tokens: Token[], claims: Claim[]): Claim[] {
+  const claimed = new Map(claims.map(({ number, particular }) => [number, particular]));
+  const found: Claim[] = [];
+  function claim(particular: Load, number: number): void {
+    if (claimed.has(number)) return;
+    claimed.set(number, particular);
+    found.push({ particular, label: number, number });
+  }
+  // "SSW / 12.5/13 kn" and "SSW, 13 on 28" go on to a speed.
+  const startsSpeed = (index: number) =>
+    !tokens[index]?.unit &&
+    valueAs("dwt", tokens[index]) === null &&
+    (is(tokens[index + 1], "on", "laden", "ballast") ||
+      (is(tokens[index + 1], "slash") && isKnots(tokens[index + 2]?.unit)));
+  const couldBe = (particular: Load, index: number) =>
+    !startsSpeed(index) &&
+    (claimed.get(index) ?? particular) === particular &&
+    valueAs(particular, tokens[index]) !== null;
+  const hasDecimals = (index: number) => /[.,]/.test(tokens[index]?.text ?? "");
+
+  for (const index of indexesWhere(tokens, (token) => is(token, "number"))) {
+    const token = tokens[index] as Token;
+    const besideSeason = isBesideSeason(tokens, index);
+    const isWeight =
+      couldBe("dwt", index) &&
+      (claimed.has(index) || (token.unit !== "k" && !looksLikeYear(token)));
+    if (!isWeight) {
+      if (besideSeason && couldBe("draft", index) && (token.unit || hasDecimals(index)))
+        claim("draft", index);
+      continue;
+    }
+    const next = skip(tokens, index + 1, 1, ...DWT_TO_DRAFT);
+    const isOn = is(tokens[next - 1], "on");
+    const isForSeason = is(tokens[next + 1], ...SEASONS);
+    const isRow = besideSeason && next === index + 1 && hasDecimals(next);
+    const hasDraft =
+      couldBe("draft", next) &&
+      (tokens[next]?.unit !== null || isForSeason || isRow || (isOn && claimed.has(index)));
+    if (besideSeason || (hasDraft && (isOn || isForSeason))) claim("dwt", index);
+    if (hasDraft && claimed.has(index)) claim("draft", next);
+  }
+  return found;
+}
+
+/** A questionnaire's table, whose summer row reads "Summer: 6.01 m 12.80 m 49,999 MT 60,310 MT". */
+function claimSummerRow(tokens: Token[]): Claim[] {
+  let columns: number[] = [];
+  for (const line of linesOf(tokens)) {
+    const numbers = line.filter((index) => is(tokens[index], "number"));
+    const named = line.filter((index) => is(tokens[index], ...COLUMNS));
+    if (named.length > 1 && numbers.every((index) => index < (named[0] ?? 0))) columns = named;
+    const label = line[0] ?? -1;
+    if (!is(tokens[label], "summer") || named.length > 0 || numbers.length !== columns.length)
+      continue;
+    return (["dwt", "draft"] as const).flatMap((particular) => {
+      const number = numbers[columns.findIndex((index) => is(tokens[index], particular))] ?? -1;
+      return valueAs(particular, tokens[number]) === null ? [] : [{ particular, label, number }];
+    });
+  }
+  return [];
+}
+
+/** Deadweights and drafts that no label names, but whose place in the text does. */
+export function claimUnlabelled(tokens: Token[], claims: Claim[]): Claim[] {
+  const row = claimSummerRow(tokens);
+  return row.length > 0 ? row : claimByPlace(tokens, claims);
+}
