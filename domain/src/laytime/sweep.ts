@@ -44,18 +44,27 @@ function lowestInForce(
   rankOf: (interruption: Interruption) => number,
 ): (instant: number) => Interruption | null {
   const ranks = [...new Set(byStart.map(rankOf))].sort((a, b) => a - b);
-  const stackByRank = new Map(ranks.map((rank) => [rank, [] as Interruption[]]));
-  const stacks = [...stackByRank.values()];
+  const levels = new Map(ranks.map((rank, level) => [rank, level]));
+  const stacks = ranks.map((): Interruption[] => []);
   let started = 0;
+  let stacked = 0;
+  let lowest = 0;
 
   return (instant) => {
     for (let next = byStart[started]; next && next.from <= instant; next = byStart[++started]) {
-      stackByRank.get(rankOf(next))?.push(next);
+      const level = levels.get(rankOf(next))!;
+      stacks[level]!.push(next);
+      if (stacked++ === 0 || level < lowest) lowest = level;
     }
-    for (const stack of stacks) {
-      for (let top = stack[stack.length - 1]; top; top = stack[stack.length - 1]) {
-        if (top.to > instant) return top;
+    while (stacked > 0) {
+      const stack = stacks[lowest]!;
+      if (stack.length === 0) {
+        lowest++;
+      } else if (stack[stack.length - 1]!.to > instant) {
+        return stack[stack.length - 1]!;
+      } else {
         stack.pop();
+        stacked--;
       }
     }
     return null;

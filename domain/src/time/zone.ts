@@ -83,11 +83,21 @@ export function firstInstantFrom(reading: number, zone: string): number {
   return instant < change.at ? instant : Math.max(change.at, reading - change.after);
 }
 
+/** A form asks for the same thousands of times again at every key. */
+const recentTimes = new Map<string, { zone: string; instant: number | null }>();
+const MAX_RECENT_TIMES = 10_000;
+
 /** Null for a time that the clocks skipped. A time that they repeated means the first. */
 export function toInstant(wallClock: string, zone: string): number | null {
+  const recent = recentTimes.get(wallClock);
+  if (recent?.zone === zone) return recent.instant;
+
   const reading = readingOf(wallClock);
-  const instant = firstInstantFrom(reading, zone);
-  return instant + offsetAt(instant, zone) === reading ? instant : null;
+  const first = firstInstantFrom(reading, zone);
+  const instant = first + offsetAt(first, zone) === reading ? first : null;
+  if (recentTimes.size >= MAX_RECENT_TIMES) recentTimes.clear();
+  recentTimes.set(wallClock, { zone, instant });
+  return instant;
 }
 
 export function toWallClock(instant: number, zone: string): string {
