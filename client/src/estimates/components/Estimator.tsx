@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { CalculatorScreen } from "@/fleet/calculations/CalculatorScreen";
 import { type CalculatorRoute, useCalculation } from "@/fleet/calculations/useCalculation";
 import { ConsumptionFields, VesselAndSpeeds } from "@/fleet/calculations/vesselFields";
@@ -10,6 +10,11 @@ import { EstimateResult } from "./EstimateResult";
 import { MoneyFields } from "./MoneyFields";
 import { VoyageFields } from "./VoyageFields";
 import { WhichShip } from "./WhichShip";
+
+// Each field follows the form by itself, so the first key need not draw them all again.
+const Inputs = memo(function Inputs({ restored }: { restored: boolean }) {
+return (<><VesselAndSpeeds /><VoyageFields restored={restored} /><MoneyFields /><ConsumptionFields /></>);
+});
 
 export function Estimator(route: CalculatorRoute) {
   const editor = useCalculation("estimates", route);
@@ -37,10 +42,7 @@ export function Estimator(route: CalculatorRoute) {
         </>
       }
     >
-      <VesselAndSpeeds />
-      <VoyageFields restored={editor.restored} />
-      <MoneyFields />
-      <ConsumptionFields />
+      <Inputs restored={editor.restored} />
       {ranking && <WhichShip onClose={() => setRanking(false)} />}
     </CalculatorScreen>
   );
