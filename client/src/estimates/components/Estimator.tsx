@@ -13,7 +13,14 @@ import { WhichShip } from "./WhichShip";
 
 // Each field follows the form by itself, so the first key need not draw them all again.
 const Inputs = memo(function Inputs({ restored }: { restored: boolean }) {
-return (<><VesselAndSpeeds /><VoyageFields restored={restored} /><MoneyFields /><ConsumptionFields /></>);
+  return (
+    <>
+      <VesselAndSpeeds />
+      <VoyageFields restored={restored} />
+      <MoneyFields />
+      <ConsumptionFields />
+    </>
+  );
 });
 
 export function Estimator(route: CalculatorRoute) {
