@@ -56,6 +56,7 @@ export async function startPostgres({ durable = false } = {}): Promise<Cluster> 
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     restart: () => control("-m", "fast", "restart"),
     async stop() {
+      if (!existsSync(folder)) return;
       await control("-m", "immediate", "stop");
       rmSync(folder, { recursive: true, force: true });
     },
