@@ -1,9 +1,10 @@
 import { appendFileSync, existsSync, mkdirSync } from "node:fs";
 import { join } from "node:path";
+import { sql } from "kysely";
 import type { Settings } from "../settings";
 import { migrate } from "./migrate";
 import { openPostgres } from "./postgres";
-import { openSqlite } from "./sqlite";
+import { isSqlite, openSqlite } from "./sqlite";
 import type { Database } from "./tables";
 
 export function sqlitePath(settings: Settings): string {
@@ -24,6 +25,8 @@ export async function openDatabase(settings: Settings): Promise<Database> {
   try {
     db = connect(settings);
     await migrate(db);
+    // Only now, because it marks the file, and one of a newer format is left untouched.
+    if (isSqlite(db)) await sql`pragma journal_mode = WAL`.execute(db);
     return db;
   } catch (error) {
     await db?.destroy();

@@ -60,8 +60,7 @@ class Dialect extends SqliteDialect {
 /** There is one connection: inside a transaction, a query on the outer database waits for ever. */
 export function openSqlite(source: string | BetterSqlite.Database): Database {
   const file = typeof source === "string" ? new BetterSqlite(source) : source;
-  file.pragma("journal_mode = WAL");
-  // Anything less acknowledges a commit before it is on the disk.
+  // In WAL mode, anything less acknowledges a commit before it is on the disk.
   file.pragma("synchronous = FULL");
   file.pragma("foreign_keys = ON");
   // What a member deletes is overwritten, not left in the file's free pages.

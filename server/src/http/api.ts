@@ -11,7 +11,7 @@ import type { Authenticate } from "../accounts/authenticate";
 import { type Caller, turnAway } from "../accounts/standing";
 import type { Context, Feature } from "../context";
 import { notFound } from "./errors";
-import { invalid } from "./refused";
+import { validate } from "./refused";
 
 declare module "fastify" {
   // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges the caller's fields in
@@ -46,10 +46,9 @@ export async function serveApi(
   features: Feature[],
   authenticate: Authenticate,
 ): Promise<void> {
-  api.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
-    const { data, error } = schema.safeParse(input);
-    return error ? { error: invalid(error) } : { value: data };
-  });
+  api.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => ({
+    value: validate(schema, input),
+  }));
 
   api.decorateRequest("memberId", "");
   api.decorateRequest("signInId", "");
@@ -65,6 +64,8 @@ export async function serveApi(
     request.signInId = signInId;
   });
   api.setNotFoundHandler(notFound);
+  // Or the web app's own wildcard would answer.
+  api.get("/*", notFound);
 
   for (const feature of features) await feature.routes?.(api, context);
 }

@@ -11,7 +11,7 @@ export interface ApiRoute {
 export function collectApiRoutes(http: FastifyInstance): ApiRoute[] {
   const routes: ApiRoute[] = [];
   http.addHook("onRoute", ({ method, url, schema = {} }) => {
-    if (!url.startsWith("/api/") || method === "HEAD") return;
+    if (!url.startsWith("/api/") || url.endsWith("*") || method === "HEAD") return;
     for (const each of [method].flat()) routes.push({ method: each, url, schema });
   });
   return routes;

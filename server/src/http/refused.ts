@@ -25,17 +25,16 @@ export class Refused extends Error {
   }
 }
 
-export function invalid(error: z.ZodError): Refused {
-  const { code, message, field } = refusalFrom(error);
-  return new Refused(422, code, message, { field });
-}
+// Only the first fault is reported, and listing every fault of a 1 MB array would take seconds.
+const TO_FIRST_FAULT: z.core.ParseContextInternal<z.core.$ZodIssue> = { abortEarly: true };
 
-/** For input that a route's own `schema` does not cover. Refuses with 422. */
+/** Gives the clean value, or refuses with 422. A route's own `schema` goes through this too. */
 export function validate<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
 ): z.output<Schema> {
-  const result = schema.safeParse(input);
-  if (!result.success) throw invalid(result.error);
-  return result.data;
+  const result = schema.safeParse(input, TO_FIRST_FAULT);
+  if (result.success) return result.data;
+  const { code, message, field } = refusalFrom(result.error);
+  throw new Refused(422, code, message, { field });
 }

@@ -42,7 +42,7 @@ const privacy = (contact: Markup) =>
     </ul>
     <p>
       Your position is read only when you ask for it as one end of a distance. It reaches the server
-      only as part of a plan that you save.
+      only as part of an estimate or plan that you save.
     </p>
     <h2>Your choices</h2>
     <p>

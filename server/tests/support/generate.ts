@@ -12,6 +12,9 @@ export function shaped(schema: Schema, ids: string[]): fc.Arbitrary<unknown> {
   const inner = (part: unknown) => shaped(part as Schema, ids);
   const choices = schema.anyOf ?? schema.oneOf;
   if (choices) return fc.oneof(...choices.map(inner));
+  if (Array.isArray(schema.type)) {
+    return fc.oneof(...schema.type.map((type: unknown) => inner({ ...schema, type })));
+  }
   if (schema.enum) return fc.constantFrom(...schema.enum);
   if ("const" in schema) return fc.constant(schema.const);
 
@@ -28,8 +31,8 @@ export function shaped(schema: Schema, ids: string[]): fc.Arbitrary<unknown> {
     case "string": {
       if (schema.format === "date") return fc.constantFrom("2026-06-05", "2026-12-25");
       const pattern = new RegExp(schema.pattern ?? "");
-      const fitting = (schema.pattern ? [...ids, "USD", ...TEXTS] : TEXTS).filter((text) =>
-        pattern.test(text),
+      const fitting = (schema.pattern ? [...ids, "USD", ...TEXTS] : [ids[0]!, ...TEXTS]).filter(
+        (text) => pattern.test(text),
       );
       return fitting.length > 0 ? fc.constantFrom(...fitting) : fc.string();
     }

@@ -1,5 +1,6 @@
 import * as z from "zod";
-import { allowedServer, signInState } from "@/account/hooks/useSignIn";
+import { allowedServer } from "@/account/allowedServer";
+import { signInState } from "@/account/hooks/useSignIn";
 import { TextField } from "@/forms/fields";
 import { FormSheet } from "@/forms/FormScreen";
 import { useEditor } from "@/forms/useEditor";

@@ -1,9 +1,8 @@
 import type { ServerConfig } from "@maritime/domain/accounts/account";
 import { apiResource, AUTHORIZE_PATH, CLIENT_ID, SCOPES } from "@maritime/domain/accounts/oauth";
-import { serverAddress } from "@maritime/domain/accounts/serverAddress";
 import { AuthRequest, Prompt } from "expo-auth-session";
 import { proxy, type Snapshot, useSnapshot } from "valtio";
-import { canChooseServer } from "@/platform/defaultServer";
+import { allowedServer } from "@/account/allowedServer";
 import { secrets } from "@/platform/secrets";
 import { signInPage } from "@/platform/signInPage";
 import { PATIENCE_MS } from "@/session/oauth";
@@ -28,9 +27,6 @@ interface SignInState {
 }
 
 export const signInState = proxy<SignInState>({ busy: false, failure: null, returnTo: "/" });
-
-/** A release build takes only https. A browser is held to it by the server. */
-export const allowedServer = serverAddress(__DEV__ || !canChooseServer);
 
 const answered = new Set<string>();
 let stepsUnderWay = 0;
