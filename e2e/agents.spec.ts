@@ -12,13 +12,13 @@ test("Acceptance 10: an agent added offline is saved, then syncs to another devi
   await page.getByRole("searchbox", { name: "Search ports" }).fill("tubar");
   await review(page, "port-picker");
   await page.getByRole("searchbox", { name: "Search ports" }).press("Enter");
+  await page.getByRole("radio", { name: "4 stars" }).click();
   await fillIn(page, {
     Name: "Boarding desk",
     Company: "Test Agency",
     Phone: "+44 20 7946 0123",
     "E-mail": "ops@example",
   });
-  await page.getByRole("radio", { name: "4 stars" }).click();
   await button(page, "Save").click();
   await expect(shown(page, /^Enter one e-mail address/)).toBeVisible();
   await review(page, "agent-form");

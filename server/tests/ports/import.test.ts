@@ -143,7 +143,7 @@ describeOnBothDatabases("import-ports", (server) => {
         "BEANR,,2.5",
         "ZZZZZ,9",
         "FRLEH,,,Quay",
-        "SGSIN,16",
+        "SGSIN,16 m",
         "SGSIN,17",
       ].join("\n"),
     );
@@ -160,7 +160,7 @@ describeOnBothDatabases("import-ports", (server) => {
   });
 
   test.each([
-    ["a fleet", "id,name,dwt\nNLRTM,Test ship,82000", /“dwt” is not one of them/],
+    ["a fleet", "id,name,dwt\nNLRTM,Test ship,82000", /“dwt” is not known/],
     ["a workbook", Buffer.from([0x50, 0x4b, 3, 4, 0xff, 0]), /CSV UTF-8/],
     ["nothing", "", /empty/],
     ["an index without positions", INDEX.replace("Latitude", "Y"), /lacks the column “Latitude”/],

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { useRef } from "react";
 import { View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import { useReorderableDrag } from "react-native-reorderable-list";
@@ -24,6 +25,8 @@ interface Props {
 export function LikedRow({ portId, editing, onUp, onDown }: Props) {
   const styles = useStyles();
   const drag = useReorderableDrag();
+  // A browser ends a swipe with a click, which must not open the port.
+  const swiping = useRef(false);
   const port = usePort(portId);
   const name = port?.name ?? portId;
 
@@ -56,6 +59,8 @@ export function LikedRow({ portId, editing, onUp, onDown }: Props) {
   return (
     <Swipeable
       rightThreshold={96}
+      onSwipeableOpenStartDrag={() => (swiping.current = true)}
+      onSwipeableClose={() => (swiping.current = false)}
       onSwipeableOpen={remove}
       renderRightActions={() => (
         <View aria-hidden style={styles.behind}>
@@ -73,7 +78,7 @@ export function LikedRow({ portId, editing, onUp, onDown }: Props) {
           mark={<PendingMark collection="liked-ports" id={portId} />}
           chevron={!editing}
           trailing={editing && buttons}
-          onPress={() => router.push(`/ports/${portId}`)}
+          onPress={() => swiping.current || router.push(`/ports/${portId}`)}
           onLongPress={drag}
         />
       </View>

@@ -5,11 +5,12 @@ import { REGION_LABELS } from "@maritime/domain/ports/regions";
 import { formatDate } from "@maritime/domain/time/wallClock";
 import { router } from "expo-router";
 import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
 import { usePort } from "@/ports/hooks/usePorts";
 import { checkForPortUpdates, usePortUpdateState } from "@/ports/hooks/usePortUpdates";
 import { dateOf, whereabouts } from "@/ports/labels";
 import { useSyncStatus } from "@/sync/hooks/useSyncStatus";
-import { Button, Cluster } from "@/ui/Button";
+import { Button } from "@/ui/Button";
 import { EmptyState, Loading } from "@/ui/EmptyState";
 import { ScrollBody } from "@/ui/layout";
 import { Notice } from "@/ui/Notice";
@@ -22,6 +23,12 @@ import { LikeButton } from "./LikeButton";
 import { PortFactsPanel } from "./PortFactsPanel";
 import { SeaMap } from "./SeaMap";
 import { WeatherPanel } from "./WeatherPanel";
+
+const LINKS = {
+  "Distance from here": "/distance?from=",
+  "Agents here": "/agents?portId=",
+  "Requests here": "/requests?portId=",
+};
 
 function positionSource(port: Port): string {
   const bundled = findCataloguePort(port.id);
@@ -48,19 +55,13 @@ function Details({ port }: { port: Port }) {
         )}
         <Section bare>
           <SeaMap pins={[{ lat, lon, label: name }]} height={200} />
-          <Cluster>
-            <Button
-              small
-              label="Distance from here"
-              onPress={() => router.push(`/distance?from=${id}`)}
-            />
-            <Button small label="Agents here" onPress={() => router.push(`/agents?portId=${id}`)} />
-            <Button
-              small
-              label="Requests here"
-              onPress={() => router.push(`/requests?portId=${id}`)}
-            />
-          </Cluster>
+          <View style={styles.links}>
+            {Object.entries(LINKS).map(([label, path]) => (
+              <View key={label} style={styles.link}>
+                <Button small fill label={label} onPress={() => router.push(`${path}${id}`)} />
+              </View>
+            ))}
+          </View>
         </Section>
         <WeatherPanel portId={id} />
         <CongestionPanel portId={id} />
@@ -91,3 +92,5 @@ export function PortDetail({ id }: { id: string }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ links: { flexDirection: "row", gap: 8 }, link: { flex: 1 } });

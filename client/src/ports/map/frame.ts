@@ -13,6 +13,8 @@ const MAX_LAT = 85;
 
 /** The closest view, in sheet units a point: the bundled coastline has no more detail. */
 const CLOSEST = 1.4;
+/** A lone pin is shown from further off, with enough coast to tell where it is. */
+const AROUND_A_PIN = 4;
 /** Room for a pin's label at the edge, in points. */
 const MARGIN = 36;
 
@@ -68,7 +70,11 @@ export function fitDrawing(
   const [west, east] = [Math.min(...xs), Math.max(...xs)];
   const [north, south] = [Math.min(...ys), Math.max(...ys)];
   const room = (size: number): number => Math.max(size - 2 * MARGIN, 1);
-  const scale = Math.max(CLOSEST, (east - west) / room(width), (south - north) / room(height));
+  const scale = Math.max(
+    all.length > 1 ? CLOSEST : AROUND_A_PIN,
+    (east - west) / room(width),
+    (south - north) / room(height),
+  );
   const left = (west + east - width * scale) / 2;
   const top = (north + south - height * scale) / 2;
 

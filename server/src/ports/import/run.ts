@@ -60,11 +60,10 @@ function kindOf({ headings }: Table): SourceKind {
   // The operator's word wins, so a file that only resembles one must not be taken for it.
   const [stranger] = absent(headings, OPERATOR_HEADINGS);
   if (keys.includes("id") && stranger === undefined) return "operator";
-  const cause = keys.includes("id") ? `“${stranger}” is not one of them` : "this has no id column";
-  throw new Error(
-    "This is neither the World Port Index nor a file of your own port data. " +
-      `That takes the columns ${OPERATOR_HEADINGS.join(", ")}; ${cause}.`,
-  );
+  const cause = keys.includes("id")
+    ? `The column “${stranger}” is not known: correct or remove it.`
+    : "This is not the World Port Index, and it has no id column.";
+  throw new Error(`${cause} Your own port data takes the columns ${OPERATOR_HEADINGS.join(", ")}.`);
 }
 
 /** Imports either kind of file, in one transaction. It throws, changing nothing, on any other. */

@@ -54,15 +54,17 @@ export function readRows<Value>(
     return BLANK.test(cell) && !(cell === "NA" && /country/i.test(heading)) ? "" : cell;
   }
 
+  const bareFigure = (row: TableRow, heading: string): string =>
+    textOf(row, heading).replace(/(?<=\d) ?[m°]$/, "");
   const numeric = Object.entries(ranges);
   const readers = figureReaders(
     numeric.map(([heading, range]) => ({
-      texts: table.rows.map((row) => textOf(row, heading)),
+      texts: table.rows.map((row) => bareFigure(row, heading)),
       isPossible: (value) => within(value, range),
     })),
   );
   function figureOf(row: TableRow, heading: string): number | null {
-    const cell = textOf(row, heading);
+    const cell = bareFigure(row, heading);
     if (cell === "") return null;
     const range = ranges[heading]!;
     const figure = readers[numeric.findIndex(([name]) => name === heading)]!(cell);
