@@ -9,8 +9,8 @@ test("new cards wait behind a pill while the list is scrolled", async ({ device,
   const posted = [];
   for (let n = 1; n <= 30; n++) posted.push(await other.postRequest({ title: `Valve no. ${n}.` }));
   await openBoard(page);
-  await card(page, "Valve no. 20.").scrollIntoViewIfNeeded();
-  await page.getByTestId("board").evaluate((list) => list.scrollTo(0, 700));
+  await expect(card(page, "Valve no. 30.")).toBeVisible();
+  await page.getByTestId("board").evaluate((list) => (list.scrollTop = 500));
   // The list hears of a scroll on the next frame.
   await page.evaluate(
     () => new Promise((done) => requestAnimationFrame(() => setTimeout(done, 200))),
@@ -41,7 +41,7 @@ test("search pages through the server, and works on the cache offline", async ({
   await openBoard(page);
 
   await expect(async () => {
-    await page.getByTestId("board").evaluate((list) => list.scrollTo(0, list.scrollHeight));
+    await page.getByTestId("board").evaluate((list) => (list.scrollTop = list.scrollHeight));
     await expect(card(page, "Plunger")).toBeVisible({ timeout: 300 });
   }).toPass({ intervals: [100], timeout: 60_000 });
   await chooseFilter(page, "Order", "Soonest needed first");
@@ -86,6 +86,7 @@ test("offline, nothing is attempted, and what waits can be changed or withdrawn"
   await button(page, "Change").click();
   await page.getByRole("dialog").getByLabel("Message", { exact: true }).fill("We have two");
   await button(page, "Save").click();
+  await expect(page.getByRole("dialog")).toBeHidden();
   await fillIn(page, { Message: "Half a thought" });
   await expect(thread(page)).toContainText("We have two");
   await page.reload();

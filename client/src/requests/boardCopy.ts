@@ -1,12 +1,13 @@
 import { messageSchema, type MessagePost } from "@maritime/domain/requests/message";
 import { isSamePost, postOf, type RequestPost } from "@maritime/domain/requests/request";
-import type {
-  BlockedMember,
-  BoardChanges,
-  BoardEvents,
-  BoardMessage,
-  BoardRequest,
-  BoardThread,
+import {
+  type BlockedMember,
+  type BoardChanges,
+  type BoardEvents,
+  type BoardMessage,
+  type BoardRequest,
+  type BoardThread,
+  MAX_HELD_REVISIONS,
 } from "@maritime/domain/requests/wire";
 
 /** What one device knows of the board. Rows are replaced whole and never changed in place. */
@@ -68,13 +69,22 @@ export function applyEvent(board: BoardCopy, { name, data }: BoardEvent): void {
   else if (name === "thread:updated") mergeThread(board, data);
 }
 
-/** The query of `GET /api/board`. By `newest` the server tells that it was restored from a backup. */
-export function catchUpQuery(board: BoardCopy): { after?: number; newest?: number } {
-  let newest = 0;
-  for (const rows of [board.requests, board.threads, board.messages]) {
-    for (const row of rows.values()) newest = Math.max(newest, row.revision);
-  }
-  return { after: board.cursor ?? undefined, newest: newest || undefined };
+/**
+ * The query of `GET /api/board`. `held` lists the revisions past the cursor: if the server never
+ * issued one of them, it was restored from a backup. The member's own rows go first, since those
+ * are what the device could send again.
+ */
+export function catchUpQuery(
+  board: BoardCopy,
+  memberId?: string,
+): { after?: number; held?: string } {
+  const requests = [...board.requests.values()];
+  const own = requests.filter((request) => request.authorId === memberId);
+  const revisions = [...own, ...board.messages.values(), ...requests, ...board.threads.values()]
+    .map((row) => row.revision)
+    .filter((revision) => revision > (board.cursor ?? 0));
+  const held = [...new Set(revisions)].slice(0, MAX_HELD_REVISIONS).join(",");
+  return { after: board.cursor ?? undefined, held: held || undefined };
 }
 
 /** Where `changes` replace the copy, apply again the events that came while they were fetched. */

@@ -8,6 +8,7 @@ import {
 } from "./boardCopy";
 
 export interface FeedParts {
+  memberId?: string;
   fetchChanges(query: ReturnType<typeof catchUpQuery>): Promise<BoardChanges>;
   /** Runs while the copy still holds what a restored server has lost. */
   beforeApplying(changes: BoardChanges): Promise<void>;
@@ -50,7 +51,7 @@ export class BoardFeed {
 
   private async fetchOnce(): Promise<void> {
     const heard: BoardEvent[] = (this.heardMeanwhile = []);
-    const changes = await this.parts.fetchChanges(catchUpQuery(this.copy));
+    const changes = await this.parts.fetchChanges(catchUpQuery(this.copy, this.parts.memberId));
     await this.parts.beforeApplying(changes);
     applyChanges(this.copy, changes);
     if (!changes.replaces) return;

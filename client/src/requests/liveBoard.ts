@@ -45,6 +45,7 @@ export class LiveBoard {
     private readonly board: StoredBoard,
   ) {
     this.feed = new BoardFeed(board.copy, {
+      memberId: parts.memberId,
       fetchChanges: parts.api.fetchChanges,
       beforeApplying: (changes: BoardChanges) =>
         parts.queueAgain(lostInRestore(board.copy, changes, parts.memberId)),

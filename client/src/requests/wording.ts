@@ -5,7 +5,6 @@ import { format } from "date-fns/format";
 import { isToday } from "date-fns/isToday";
 import { isYesterday } from "date-fns/isYesterday";
 import type { Option } from "@/platform/controls";
-import { money } from "@/ui/format";
 import type { ShownMessage } from "./shown";
 
 export const ALERTS_NOTE = "Alerts arrive only while the app is open.";
@@ -15,9 +14,9 @@ export function optionsOf<Value extends string>(labels: Record<Value, string>): 
   return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
 }
 
-/** "Singapore · Asia-Pacific" */
+/** "Singapore, SG", or the region where no port is named. */
 export function placeOf({ portId, region }: RequestPost, port: Port | undefined): string {
-  return [port?.name ?? portId, REGION_LABELS[region]].filter(Boolean).join(" · ");
+  return port ? `${port.name}, ${port.countryCode}` : (portId ?? REGION_LABELS[region]);
 }
 
 export function nameWithCompany(name: string, company: string | null): string {
@@ -37,6 +36,6 @@ export function dayHeading(moment: string): string {
 /** A message in one line, for a list of threads. */
 export function previewOf({ kind, body, quote, senderId }: ShownMessage, memberId: string): string {
   if (kind === "removed") return REMOVED_MESSAGE;
-  const words = body || (quote ? `Quote for ${money(quote.price, quote.currency)}` : "");
+  const words = body || (quote ? "Sent a quote" : "");
   return kind === "message" && senderId === memberId ? `You: ${words}` : words;
 }

@@ -50,6 +50,9 @@ export interface BlockedMember {
   company: string | null;
 }
 
+/** How many revisions past its cursor a device names in a catch-up. */
+export const MAX_HELD_REVISIONS = 100;
+
 /** The answer of `GET /api/board`: all that changed for a member after a cursor. */
 export interface BoardChanges {
   cursor: number;

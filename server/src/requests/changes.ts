@@ -1,5 +1,6 @@
 import { filterSchema } from "@maritime/domain/requests/search";
-import type { BoardChanges } from "@maritime/domain/requests/wire";
+import { type BoardChanges, MAX_HELD_REVISIONS } from "@maritime/domain/requests/wire";
+import * as z from "zod";
 import type { Database } from "../database/tables";
 import { listBlocked } from "./blocks";
 import { listRequests } from "./feed";
@@ -11,15 +12,19 @@ import { inOwnThread, noBlock } from "./visibility";
 const MAX_CHANGED_REQUESTS = 500;
 const FRESH_START_REQUESTS = 200;
 
-export interface CatchUp {
-  after?: number;
-  newest?: number;
-}
+const REVISION_LIST = new RegExp(`^\\d{1,16}(,\\d{1,16}){0,${MAX_HELD_REVISIONS - 1}}$`);
 
-async function wasIssued(db: Database, revision: number | undefined) {
-  if (!revision) return true;
-  const query = db.selectFrom("boardRevisions").selectAll().where("revision", "=", revision);
-  return (await query.executeTakeFirst()) !== undefined;
+export const catchUpSchema = z.object({
+  after: z.coerce.number().int().min(0).optional(),
+  held: z.string().regex(REVISION_LIST, "This is not a list of revisions.").optional(),
+});
+
+/** A cursor of 0 comes from a board on which nothing had happened yet. */
+async function allWereIssued(db: Database, { after, held = "" }: z.output<typeof catchUpSchema>) {
+  const revisions = [...new Set([after ?? 0, ...held.split(",").map(Number)])].filter(Boolean);
+  if (revisions.length === 0) return true;
+  const query = db.selectFrom("boardRevisions").selectAll().where("revision", "in", revisions);
+  return (await query.execute()).length === revisions.length;
 }
 
 async function blocksChanged(db: Database, memberId: string, after: number) {
@@ -82,11 +87,12 @@ async function inboxAfter(db: Database, memberId: string, after: number) {
 export async function boardChanges(
   db: Database,
   memberId: string,
-  { after, newest }: CatchUp,
+  query: z.output<typeof catchUpSchema>,
 ): Promise<BoardChanges> {
+  const { after } = query;
   // Read first: a change that commits during the queries below is then sent again, not skipped.
   const counter = await db.selectFrom("boardCounter").select("revision").executeTakeFirst();
-  const restored = !(await wasIssued(db, after)) || !(await wasIssued(db, newest));
+  const restored = !(await allWereIssued(db, query));
   const startsOver = after === undefined || restored || (await blocksChanged(db, memberId, after));
   const changed = startsOver ? null : await requestsAfter(db, memberId, after);
   const found = changed ?? (await freshStart(db, memberId));

@@ -10,7 +10,7 @@ import type { Api } from "../http/api";
 import { validate } from "../http/refused";
 import { baseVersionOf } from "../records/versions";
 import { eraseFromBoard, exportBoard } from "./account";
-import { boardChanges } from "./changes";
+import { boardChanges, catchUpSchema } from "./changes";
 import { listRequests } from "./feed";
 import { listMessages, markRead, sendMessage } from "./messages";
 import { editRequest, postRequest, type Stored } from "./posts";
@@ -18,7 +18,6 @@ import { viewRequests, visibleRequestRow } from "./request-rows";
 import { admitToBoard } from "./rooms";
 
 const params = z.object({ id: recordId });
-const revision = z.coerce.number().int().min(0);
 
 function answerWith(reply: FastifyReply, { row, created }: Stored<BoardRequest>) {
   reply.code(created ? 201 : 200).header("etag", `"${row.version}"`);
@@ -66,7 +65,7 @@ function requestRoutes(api: Api, context: Context) {
     {
       schema: {
         summary: "Catch up on the board and my threads",
-        querystring: z.object({ after: revision.optional(), newest: revision.optional() }),
+        querystring: catchUpSchema,
       },
     },
     ({ memberId, query }) => boardChanges(db, memberId, query),

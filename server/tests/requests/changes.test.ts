@@ -47,7 +47,10 @@ describeOnBothDatabases(
     test("starts over when the device holds a revision that the server never issued", async () => {
       const member = await server.member();
       const { cursor } = (await member.get("/api/board")).body;
-      for (const query of [`after=${cursor + 1}`, `after=${cursor}&newest=${cursor + 1}`]) {
+      for (const query of [
+        `after=${cursor + 1}`,
+        `after=${cursor}&held=${cursor - 1e9},${cursor}`,
+      ]) {
         const { body } = await member.get(`/api/board?${query}`);
         expect(body).toMatchObject({ restored: true, replaces: "all" });
       }

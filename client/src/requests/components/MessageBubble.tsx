@@ -56,9 +56,14 @@ export function MessageBubble(props: PropsWithChildren<Props>) {
 
   if (kind !== "message") {
     return (
-      <Text variant="secondary" style={styles.notice}>
-        {kind === "removed" ? REMOVED_MESSAGE : body} {time}
-      </Text>
+      <View style={styles.notice}>
+        <Text variant="label" tone={kind === "notice" ? "text" : undefined} style={styles.centred}>
+          {kind === "removed" ? REMOVED_MESSAGE : body}
+        </Text>
+        <Text variant="secondary" style={styles.centred}>
+          {time}
+        </Text>
+      </View>
     );
   }
   return (
@@ -115,7 +120,8 @@ const useStyles = themed((theme) => ({
   choice: { backgroundColor: theme.successSoft },
   stamp: { flexDirection: "row", alignItems: "center", justifyContent: "flex-end", gap: 4 },
   report: { width: 44, height: 44, alignItems: "center", justifyContent: "center" },
-  notice: { alignSelf: "center", maxWidth: 420, textAlign: "center", paddingVertical: 4 },
+  notice: { alignSelf: "center", maxWidth: 420, gap: 2, paddingVertical: 8 },
+  centred: { textAlign: "center" },
   unsent: { alignItems: "flex-end" },
   reason: { textAlign: "right", paddingTop: 4 },
 }));

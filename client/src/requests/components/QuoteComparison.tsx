@@ -70,8 +70,8 @@ export function QuoteComparison({ request }: { request: ShownRequest }) {
             rows={{
               Price: ({ quote }) => (
                 <>
-                  <Text variant="secondary">{quote.currency}</Text>
                   <Text variant="button" selectable>
+                    <Text variant="label">{quote.currency} </Text>
                     {fixed(quote.price, 2)}
                   </Text>
                   {quote.price === lowest && <Badge label="Cheapest" status="success" />}

@@ -13,6 +13,7 @@ import { EMBLEMS } from "@/ui/emblems";
 import { counted } from "@/ui/format";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
+import { ago, useNow } from "@/ui/time";
 import { StatusMarks, UnreadMark, WriteMark } from "./marks";
 
 const TYPE_ICONS = { sparePart: "settings", service: "engineering" } as const;
@@ -27,6 +28,11 @@ interface Props {
   onOpen: (href: Href) => void;
 }
 
+function Age({ postedAt }: { postedAt: string }) {
+  const now = useNow();
+  return <Text variant="secondary">{postedAt && ago(postedAt, now)}</Text>;
+}
+
 export const RequestCard = memo(function RequestCard(props: Props) {
   const { request, unread, isMine, reply, selected, onOpen } = props;
   const { id, type, title, portId, neededBy, status, responderCount } = request;
@@ -35,13 +41,19 @@ export const RequestCard = memo(function RequestCard(props: Props) {
   const isThisYear = neededBy?.slice(0, 4) === today.slice(0, 4);
   const date = neededBy && formatDate(neededBy, isThisYear ? "EEE d MMM" : "d MMM yyyy");
   const write = request.write ?? reply;
-  const about = [isMine && "Yours", responderCount > 0 && counted(responderCount, "responder")];
+  const about = [isMine && "Yours", TYPE_LABELS[type], placeOf(request, usePort(portId))];
 
   return (
     <Row
       title={title}
-      subtitle={`${TYPE_LABELS[type]} · ${placeOf(request, usePort(portId))}`}
+      subtitle={about.filter(Boolean).join(" · ")}
       emblem={{ ...EMBLEMS.requests, icon: TYPE_ICONS[type] }}
+      mark={
+        <View style={styles.corner}>
+          <Age postedAt={request.createdAt} />
+          <UnreadMark count={unread} />
+        </View>
+      }
       selected={selected}
       onPress={() => onOpen(`/requests/${id}`)}
     >
@@ -59,10 +71,9 @@ export const RequestCard = memo(function RequestCard(props: Props) {
       <View style={styles.marks}>
         <StatusMarks request={request} />
         {write && <WriteMark write={write} />}
-        <Text variant="secondary" numberOfLines={1} style={styles.about}>
-          {about.filter(Boolean).join(" · ")}
-        </Text>
-        <UnreadMark count={unread} />
+        {responderCount > 0 && (
+          <Text variant="secondary">{counted(responderCount, "responder")}</Text>
+        )}
       </View>
     </Row>
   );
@@ -70,5 +81,11 @@ export const RequestCard = memo(function RequestCard(props: Props) {
 
 const styles = StyleSheet.create({
   marks: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 6, marginTop: 4 },
-  about: { flexGrow: 1, flexBasis: 0 },
+  // Wide enough for any age, so that the words beside it never wrap anew as time passes.
+  corner: {
+    minWidth: 72,
+    alignSelf: "stretch",
+    alignItems: "flex-end",
+    justifyContent: "space-between",
+  },
 });

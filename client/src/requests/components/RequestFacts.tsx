@@ -6,6 +6,7 @@ import { formatDate, formatWallClock } from "@maritime/domain/time/wallClock";
 import { offsetLabel } from "@maritime/domain/time/zone";
 import { usePort } from "@/ports/hooks/usePorts";
 import { useToday } from "@/requests/hooks/useToday";
+import { placeOf } from "@/requests/wording";
 import { plain } from "@/ui/format";
 import { ValueRow } from "@/ui/Row";
 import { Section } from "@/ui/Section";
@@ -40,7 +41,7 @@ export function RequestFacts({ request, isMine }: { request: RequestPost; isMine
       <Section title="Where and when" footer={call ? `Times are port time${zone}.` : undefined}>
         <FactRows
           facts={[
-            ["Port", port ? `${port.name}, ${port.countryCode}` : portId],
+            ["Port", portId && placeOf(request, port)],
             ["Region", REGION_LABELS[request.region]],
             ["Ship will be", serviceLocation && LOCATION_LABELS[serviceLocation]],
           ]}

@@ -1,8 +1,9 @@
-import { formatDate, formatWallClock } from "@maritime/domain/time/wallClock";
+import { formatDate } from "@maritime/domain/time/wallClock";
 import type { RequestPost } from "@maritime/domain/requests/request";
-import { REGION_LABELS } from "@maritime/domain/ports/regions";
+import { deliveryDeadline } from "@maritime/domain/requests/quotes";
 import { View } from "react-native";
 import { usePort } from "@/ports/hooks/usePorts";
+import { placeOf } from "@/requests/wording";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { themed } from "@/ui/theme";
@@ -12,11 +13,10 @@ import { StatusMarks } from "./marks";
 /** The request in two lines, kept in view above a thread. */
 export function RequestStrip({ request, onPress }: { request: RequestPost; onPress: () => void }) {
   const styles = useStyles();
-  const { title, portId, region, neededBy, etd } = request;
-  const when = neededBy
-    ? `by ${formatDate(neededBy, "EEE d MMM")}`
-    : etd && `ETD ${formatWallClock(etd)}`;
-  const place = usePort(portId)?.name ?? REGION_LABELS[region];
+  const { title, portId } = request;
+  const deadline = deliveryDeadline(request);
+  const when = deadline && `by ${formatDate(deadline, "EEE d MMM")}`;
+  const place = placeOf(request, usePort(portId));
   return (
     <Touch aria-label={`Open the request ${title}`} onPress={onPress} style={styles.strip}>
       <View style={styles.words}>

@@ -6,12 +6,16 @@ import type { QueuedWrite } from "@/sync/hooks/useOutbox";
 import { Badge } from "@/ui/Badge";
 import { plain } from "@/ui/format";
 
-const STATUS_COLOURS = { open: "accent", fulfilled: "success", closed: undefined } as const;
+const STATUS_LOOKS = {
+  open: { status: "success" },
+  fulfilled: { icon: "check" },
+  closed: {},
+} as const;
 
 export function StatusMarks({ request: { status, urgent } }: { request: RequestPost }) {
   return (
     <>
-      <Badge label={STATUS_LABELS[status]} status={STATUS_COLOURS[status]} />
+      <Badge label={STATUS_LABELS[status]} {...STATUS_LOOKS[status]} />
       {urgent && status === "open" && <Badge label="Urgent" status="danger" icon="bolt" />}
     </>
   );
