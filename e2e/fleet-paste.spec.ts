@@ -31,7 +31,7 @@ test("a pasted description gives a TCE with no figure retyped, and the saved est
   await expect(shown(page, "“56,780 MT DWAT”")).toBeVisible();
   await expect(page.getByRole("radio", { name: /^Working: 5.5/ })).toBeChecked();
   await review(page, "paste");
-  await button(page, "Save and estimate").scrollIntoViewIfNeeded();
+  await button(page, "Other particulars").scrollIntoViewIfNeeded();
   await review(page, "paste-end");
   expect((await (await device.api()).get("/api/vessels")).body).toEqual([]);
 

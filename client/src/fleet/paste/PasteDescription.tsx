@@ -1,6 +1,8 @@
 import type { Vessel } from "@maritime/domain/fleet/vessel";
 import { router } from "expo-router";
-import { useRef, type PropsWithChildren } from "react";
+import { useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FormScreen, FormSheet } from "@/forms/FormScreen";
 import { Button } from "@/ui/Button";
 import { TextRow } from "@/ui/inputs/TextRow";
@@ -13,7 +15,7 @@ import { usePaste, type PasteEditor } from "./usePaste";
 
 const TITLE = "Paste a description";
 
-function PasteBody({ paste, proposal, change, children }: PropsWithChildren<PasteEditor>) {
+function PasteBody({ paste, proposal, change }: PasteEditor) {
   const { ship, ships, refusal } = proposal;
   const foundNothing = paste.text.trim() !== "" && ships.length === 0 && !refusal;
   return (
@@ -44,13 +46,13 @@ function PasteBody({ paste, proposal, change, children }: PropsWithChildren<Past
       ))}
       <Questions {...{ paste, proposal, change }} />
       {ship && <ProposedFields {...{ paste, proposal }} />}
-      {ship && children}
     </ScrollBody>
   );
 }
 
 /** From a broker's text to a saved vessel, and on to an estimate in the same tap. */
 export function PasteScreen() {
+  const { bottom } = useSafeAreaInsets();
   const wantsEstimate = useRef(false);
   const state = usePaste("vessels/paste", ({ id }) =>
     router.replace(wantsEstimate.current ? `/estimates/new?vesselId=${id}` : `/fleet/${id}`),
@@ -65,14 +67,17 @@ export function PasteScreen() {
 
   return (
     <FormScreen editor={editor} title={TITLE} saveLabel={proposal.ship ? "Save" : null}>
-      <PasteBody {...state}>
-        <Button
-          kind="primary"
-          label="Save and estimate"
-          busy={editor.saving}
-          onPress={saveAndEstimate}
-        />
-      </PasteBody>
+      <PasteBody {...state} />
+      {proposal.ship && (
+        <View style={[styles.footer, { paddingBottom: bottom + 12 }]}>
+          <Button
+            kind="primary"
+            label="Save and estimate"
+            busy={editor.saving}
+            onPress={saveAndEstimate}
+          />
+        </View>
+      )}
     </FormScreen>
   );
 }
@@ -97,3 +102,13 @@ export function PasteDescription({ onSaved, onCancel }: SheetProps) {
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: {
+    width: "100%",
+    maxWidth: 720,
+    alignSelf: "center",
+    paddingHorizontal: 16,
+    paddingTop: 8,
+  },
+});

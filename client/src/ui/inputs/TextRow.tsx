@@ -72,5 +72,12 @@ export function TextRow(props: TextRowProps) {
 }
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: 120, paddingVertical: 12, verticalAlign: "top" },
+  // The margin keeps scrolled text from sliding under the label.
+  multiline: {
+    minHeight: 140,
+    marginTop: 10,
+    paddingTop: 0,
+    paddingBottom: 12,
+    verticalAlign: "top",
+  },
 });

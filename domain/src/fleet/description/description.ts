@@ -1,4 +1,5 @@
 import { formatPlain } from "../../numbers/format";
+import type { FigureName } from "../figures";
 import { isImoNumber } from "../imo";
 import { readAtSea } from "./atSea";
 import { readCapacity } from "./capacity";
@@ -11,8 +12,9 @@ import { readLoadLine } from "./loadLine";
 import { measure } from "./measure";
 import { findNames, guessName, type Naming } from "./names";
 
-import type { Claim } from "./particulars";
-import { tokenize, type Token } from "./tokens";
+import { valueAs, type Claim } from "./particulars";
+import { numberRun, tokenize, type Token } from "./tokens";
+import type { Particular } from "./vocabulary";
 
 export const MAX_DESCRIPTION_LENGTH = 20_000;
 
@@ -51,24 +53,38 @@ function readImo(tokens: Token[], claims: Claim[]): Pick<Description, "imo" | "n
   return { imo: null, notes: [`IMO ${first.text} is left out: its check digit does not match.`] };
 }
 
+function readSingle(
+  tokens: Token[],
+  claims: Claim[],
+  particular: Particular,
+  figure: FigureName,
+): Reading {
+  const claimed = new Set(claims.map(({ number }) => number));
+  // "Constants 200-250 mt" is a range, and both of its ends are offered.
+  const withRange = (claim: Claim): Claim[] => {
+    const end = numberRun(tokens, claim.number, "slash", "dash")[1] ?? -1;
+    const isRange =
+      particular === "constants" &&
+      !tokens[claim.number]?.unit &&
+      !claimed.has(end) &&
+      valueAs(particular, tokens[end]) !== null;
+    return isRange ? [claim, { ...claim, number: end }] : [claim];
+  };
+  const own = claims.filter((claim) => claim.particular === particular).flatMap(withRange);
+  return settle(own.map((claim) => measure(tokens, claim, figure).finding));
+}
+
 function describe(tokens: Token[], name: Quoted | null): Description {
   const { claims, ...loadLine } = readLoadLine(tokens, claimNumbers(tokens));
   const dwt = loadLine.findings.find(({ figure }) => figure === "dwt")?.value ?? null;
-  const single = (particular: Claim["particular"], figure: "loaM" | "constantsT") =>
-    settle(
-      claims
-        .filter((claim) => claim.particular === particular)
-        .map((claim) => measure(tokens, claim, figure).finding),
-    );
-
   const claimed = new Set(claims.flatMap(({ label, number }) => [label, number]));
   const sets = findEntries(tokens, claimed);
   const reading = crossCheck(
     combine([
       loadLine,
-      single("constants", "constantsT"),
+      readSingle(tokens, claims, "constants", "constantsT"),
       readCapacity(tokens, claims, dwt),
-      single("loa", "loaM"),
+      readSingle(tokens, claims, "loa", "loaM"),
       readAtSea(tokens, sets),
       readInPort(sets),
     ]),

@@ -18,6 +18,7 @@ function claimSingles(tokens: Token[], taken: Set<number>): Claim[] {
     free((token) => particularsOf(token).length > 0).map((label) => withAside(tokens, label)),
     free((token) => is(token, "number") && token.unit !== "otherUnit"),
     (label, number) => {
+      if (is(tokens[number.first - 1], "weather")) return 0;
       const particular = meaningOf(tokens, label.first, number.first);
       const strength = particular ? bond(tokens, label, number) : 0;
       // A label after its figure stands right beside it.

@@ -1,4 +1,4 @@
-import { bond, indexesWhere, pairUp, skip, type Stretch } from "./pairing";
+import { bond, gapHas, indexesWhere, pairUp, skip, type Stretch } from "./pairing";
 import { is, linesOf, numberRun, readingWithin, type Token } from "./tokens";
 import { BRACKETS, DUTIES, UNIT_TERMS, type Term, type Unit } from "./vocabulary";
 
@@ -158,8 +158,13 @@ function nameFuels(tokens: Token[], lists: List[]): void {
       is(tokens[list.last + 1], "on") &&
       !is(tokens[list.first - 1], "colon");
     const strength = isSpeed ? 0 : bond(tokens, label, list);
+    const isParted = follows
+      ? gapHas(tokens, list, label, "dash")
+      : gapHas(tokens, label, list, ...DUTIES);
     // Unlike other labels, a fuel more often follows its figure.
-    return strength < 5.5 ? 0 : strength + (list.unit ? 1 : 0) + (follows ? 0.2 : 0);
+    return strength < 5.5
+      ? 0
+      : strength + (list.unit ? 1 : 0) + (follows ? 0.2 : 0) - (isParted ? 2 : 0);
   });
   for (const [list, { fuel }] of pairs) list.fuel ??= fuel;
 

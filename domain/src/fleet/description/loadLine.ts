@@ -3,9 +3,11 @@ import { ask, choiceOf, combine, settle, type Finding, type Reading } from "./fi
 import { looksLikeYear, valueAs, type Claim } from "./particulars";
 import { measure } from "./measure";
 import { at, bond, indexesWhere, pairUp, skip, type Stretch } from "./pairing";
-import { is, numberRun, type Token } from "./tokens";
+import { is, type Token } from "./tokens";
 import { claimUnlabelled } from "./unlabelled";
+import { SEASONS } from "./vocabulary";
 
+const MAX_SEASONS = 5;
 const TONNES_PER_LONG_TON = 1.0160469088;
 
 /** A deadweight, a draft, or the two together, and the load line that they are given for. */
@@ -14,40 +16,48 @@ interface LoadLine extends Stretch {
   season: "summer" | "other" | null;
 }
 
-const isSeason = (token: Token | undefined) => is(token, "summer", "otherLoadLine");
+const isSeason = (token: Token | undefined) => is(token, ...SEASONS);
 const isLoad = ({ particular }: Claim) => particular === "dwt" || particular === "draft";
 
-/** "DWT summer/winter 58,328/56,810" gives the summer figure; with no seasons, both are offered. */
-function spreadOverSeasons(tokens: Token[], claim: Claim, claimed: Set<number>): LoadLine[] {
-  const value = valueAs(claim.particular, tokens[claim.number]) ?? 0;
-  const start =
-    claim.label > claim.number
-      ? skip(tokens, claim.number, -1, "number", "slash") + 1
-      : claim.number;
-  const alike = numberRun(tokens, skip(tokens, start, 1, "slash"), "slash").filter((index) => {
-    const other = valueAs(claim.particular, tokens[index]) ?? 0;
-    const sameUnit =
-      !tokens[index]?.unit ||
-      tokens[index]?.unit === (tokens[claim.number]?.unit ?? tokens[index]?.unit);
-    return (
-      index === claim.number ||
-      (!claimed.has(index) && sameUnit && Math.abs(other - value) < value / 8)
-    );
-  });
-  const numbers = alike.length > 0 ? alike : [claim.number];
-  const first = Math.min(claim.label, ...numbers);
-  const last = Math.max(claim.label, ...numbers);
-  if (numbers.length === 1) return [{ first, last, claims: [claim], season: null }];
+/** The numbers beside a claimed one that give the same thing again: "58,328/56,810". */
+function alikeNumbers(
+  tokens: Token[],
+  { particular, number }: Claim,
+  claimed: Set<number>,
+): number[] {
+  const value = valueAs(particular, tokens[number]) ?? 0;
+  const isAlike = (index: number) =>
+    !claimed.has(index) &&
+    (tokens[index]?.unit ?? tokens[number]?.unit) ===
+      (tokens[number]?.unit ?? tokens[index]?.unit) &&
+    Math.abs((valueAs(particular, tokens[index]) ?? 0) - value) < value / 8;
+  const numbers = [number];
+  for (const step of [-2, 2]) {
+    for (
+      let index = number + step;
+      is(tokens[index - step / 2], "slash", "dash") && isAlike(index);
+      index += step
+    ) {
+      if (numbers.length < MAX_SEASONS) numbers.push(index);
+      else break;
+    }
+  }
+  return numbers.sort((a, b) => a - b);
+}
 
-  const from = skip(tokens, first - 1, -1, "summer", "otherLoadLine", "slash") + 1;
-  const to = skip(tokens, last + 1, 1, "summer", "otherLoadLine", "slash", "open");
-  const summer = tokens
-    .slice(from, to)
-    .filter(isSeason)
-    .findIndex((token) => is(token, "summer"));
-  const kept = summer < 0 ? numbers : numbers.slice(summer, summer + 1);
-  const claims = kept.map((number) => ({ ...claim, number }));
-  return [{ first, last, claims, season: summer < 0 ? null : "summer" }];
+/** "DWT summer/winter 58,328/56,810" gives the summer figure; with no seasons, both are offered. */
+function toLoadLine(tokens: Token[], claim: Claim, claimed: Set<number>): LoadLine {
+  const numbers = alikeNumbers(tokens, claim, claimed);
+  const [first, last] = [Math.min(claim.label, ...numbers), Math.max(claim.label, ...numbers)];
+  const from = skip(tokens, first - 1, -1, "slash", ...SEASONS) + 1;
+  const to = skip(tokens, last + 1, 1, "slash", "open", ...SEASONS);
+  const seasons = numbers.length > 1 ? tokens.slice(from, to).filter(isSeason) : [];
+  const summer = numbers[seasons.findIndex((token) => is(token, "summer"))];
+  const claims = (summer === undefined ? numbers : [summer]).map((number) => ({
+    ...claim,
+    number,
+  }));
+  return { first, last, claims, season: summer === undefined ? null : "summer" };
 }
 
 /** Joins each deadweight to the draft that goes with it, since one season names both. */
@@ -134,7 +144,7 @@ export function readLoadLine(tokens: Token[], labelled: Claim[]): Reading & { cl
     claims
       .filter(isLoad)
       .sort((a, b) => a.number - b.number)
-      .flatMap((claim) => spreadOverSeasons(tokens, claim, claimed)),
+      .map((claim) => toLoadLine(tokens, claim, claimed)),
   );
   nameSeasons(tokens, lines);
   const drafts = surest(tokens, lines, "draft").map(

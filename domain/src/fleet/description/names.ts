@@ -77,7 +77,7 @@ function nameFrom(source: string, tokens: Token[], first: number, from: number):
   if (text.length > MAX_NAME_LENGTH) return null;
   return {
     text,
-    start: head.start - lead.length,
+    start: Math.min(head.start - lead.length, tokens[first]?.start ?? 0),
     end: tail.end + trail.length,
     first,
     last: end - 1,

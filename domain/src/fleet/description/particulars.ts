@@ -49,7 +49,10 @@ const RANGES: Record<Particular, Ranges> = {
 
 /** The number's value as that particular, or null if it cannot be one. */
 export function valueAs(particular: Particular, token: Token | undefined): number | null {
-  const range = RANGES[particular][token?.unit ?? "none"];
+  const ranges = RANGES[particular];
+  // "Draft 10.2 mts" means metres.
+  const meansMetres = token?.unit === "tonnes" && /[.,]\d\d?$/.test(token.text);
+  const range = ranges[token?.unit ?? "none"] ?? (meansMetres ? ranges.metres : undefined);
   return range ? readingWithin(token, ...range) : null;
 }
 

@@ -52,6 +52,14 @@ export function wordsAt(text: string, { start, end }: Span): string {
     : words;
 }
 
+let lastRead: { text: string; descriptions: Descriptions } | undefined;
+
+/** The screen proposes again on every answer, and the text has not changed then. */
+function readOnce(text: string): Descriptions {
+  if (lastRead?.text !== text) lastRead = { text, descriptions: readDescriptions(text) };
+  return lastRead.descriptions;
+}
+
 function findKnown({ name, imo }: Description, fleet: readonly Vessel[]): Vessel | null {
   const byImo = imo && fleet.find((vessel) => vessel.imo === imo.text);
   const key = name && nameKey(name.text);
@@ -64,7 +72,7 @@ export function propose(
   { text, ship: place, answers, asNew }: Paste,
   fleet: readonly Vessel[],
 ): Proposal {
-  const { ships, refusal } = readDescriptions(text);
+  const { ships, refusal } = readOnce(text);
   const ship = ships[ships.length === 1 ? 0 : (place ?? -1)] ?? null;
   const known = ship && findKnown(ship, fleet);
   const kept = asNew ? null : known;

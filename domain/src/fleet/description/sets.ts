@@ -2,7 +2,7 @@ import { isGeneral, isInPort, type Duty, type DutyLabel } from "./dutyLabels";
 import { bond, gapHas, pairUp, skip, type Stretch } from "./pairing";
 import type { Rate } from "./rates";
 import { is, type Token } from "./tokens";
-import { DUTIES } from "./vocabulary";
+import { BRACKETS, DUTIES } from "./vocabulary";
 
 /** Rates that share a duty: a speed with its burns, or the burns of one line. */
 export interface RateSet extends Stretch {
@@ -50,11 +50,16 @@ function strength(tokens: Token[], label: DutyLabel, set: RateSet): number {
   if (isAtSea && label.duties.every(isInPort)) return 0;
   const follows = label.first > set.last;
   // A fuel's grade and sulphur content may stand between a burn and its duty.
-  const last = follows ? skip(tokens, set.last + 1, 1, "ifo", "mgo", "number") - 1 : set.last;
+  const last = follows
+    ? skip(tokens, set.last + 1, 1, "ifo", "mgo", "number", ...BRACKETS) - 1
+    : set.last;
   const bonded = bond(tokens, label, { first: set.first, last });
   const isVague = label.duties.length === 1 && isGeneral(label.duties[0]);
   if (bonded < (follows ? (isVague ? 8 : 3.5) : 1)) return 0;
-  return (bonded + (hasSpeed(set) ? 3 : 0)) * (isVague ? 0.6 : 1);
+  // A speed is at sea anyway, and a burn after "on" can take its speed's duty.
+  if (isVague) return bonded * (hasSpeed(set) ? 0.1 : 0.6);
+  if (hasSpeed(set)) return bonded + 3;
+  return isAtSea && !follows ? bonded / 3 : bonded;
 }
 
 /** A set with no label of its own, among its neighbours. */

@@ -46,6 +46,7 @@ function claimByPlace(tokens: Token[], claims: Claim[]): Claim[] {
     !startsSpeed(index) &&
     (claimed.get(index) ?? particular) === particular &&
     valueAs(particular, tokens[index]) !== null;
+  const isLength = (index: number) => ["metres", "feet"].includes(tokens[index]?.unit ?? "");
   const hasDecimals = (index: number) => /[.,]/.test(tokens[index]?.text ?? "");
 
   for (const index of indexesWhere(tokens, (token) => is(token, "number"))) {
@@ -55,7 +56,7 @@ function claimByPlace(tokens: Token[], claims: Claim[]): Claim[] {
       couldBe("dwt", index) &&
       (claimed.has(index) || (token.unit !== "k" && !looksLikeYear(token)));
     if (!isWeight) {
-      if (besideSeason && couldBe("draft", index) && (token.unit || hasDecimals(index)))
+      if (besideSeason && couldBe("draft", index) && (isLength(index) || hasDecimals(index)))
         claim("draft", index);
       continue;
     }
@@ -65,7 +66,7 @@ function claimByPlace(tokens: Token[], claims: Claim[]): Claim[] {
     const isRow = besideSeason && next === index + 1 && hasDecimals(next);
     const hasDraft =
       couldBe("draft", next) &&
-      (tokens[next]?.unit !== null || isForSeason || isRow || (isOn && claimed.has(index)));
+      (isLength(next) || isForSeason || isRow || (isOn && claimed.has(index)));
     if (besideSeason || (hasDraft && (isOn || isForSeason))) claim("dwt", index);
     if (hasDraft && claimed.has(index)) claim("draft", next);
   }

@@ -37,7 +37,7 @@ const PARTICULARS = {
   // Figures that we do not keep. They are named so that they claim their own numbers.
   beam: "beam, bm, breadth, width, brdth",
   otherLength:
-    "lbp, lpp, bp, length bp, length b p, length between perpendiculars, length between, hatch length, hold length, parallel body length, registered length, length of, deck length, depth, dm, freeboard, air draft, air draught, airdraft, ktm, ballast draft, ballast draught, draft ballast, draft in ballast, light draft, lightship draft, arrival draft, outreach",
+    "lbp, lpp, bp, length bp, length b p, length between perpendiculars, length between, hatch length, hold length, parallel body length, registered length, length of, deck length, max loa, loa restriction, draft restriction, draft limit, draft at berth, berth draft, port draft, depth, dm, freeboard, air draft, air draught, airdraft, ktm, ballast draft, ballast draught, draft ballast, draft in ballast, light draft, lightship draft, arrival draft, outreach",
   otherTonnage:
     "gt, grt, nt, nrt, gross, net, nett, gross tonnage, net tonnage, scnt, scnrt, scgt, pcnt, pcums, suez, dwcc, dwc, dwt cc, cargo deadweight, deadweight cargo capacity, lightship, lightweight, light ship, ldt, lwt, displacement, displ, intake",
   tpc: "tpc, tpi, tpcm",
@@ -73,9 +73,9 @@ const PERFORMANCE = {
   eco: "eco, economic, economical, economy, slow, slow steaming",
   full: "full, service, normal, warranted",
   eca: "eca, ecas, seca, secas",
-  /** The figure after one of these describes the weather or a tolerance. */
+  /** The figure after one of these describes the weather, a limit or a tolerance. */
   weather:
-    "beaufort, beaufort force, beaufort scale, bf, bft, force, dss, douglas, sea state, douglas sea state, wind, winds, wind speed, current, currents, swell, +/-, +-, ±",
+    "beaufort, beaufort force, beaufort scale, bf, bft, force, dss, douglas, sea state, douglas sea state, wind, winds, wind speed, current, currents, swell, up to, upto, not exceeding, +/-, +-, ±",
   /** The tonnes after one of these are not the daily burn of the engines. */
   otherUse:
     "boiler, boilers, incinerator, heating, cleaning, inerting, igs, ballasting, deballasting, manoeuvring, maneuvering, manouvering, extra, additional, evaporator, fresh water, freshwater, fw, water, sludge, unpumpable, unpumpable ballast, ballast water, water ballast, ballast exchange, ballast capacity, ballast tanks, ballast pump, ballast pumps, heavy ballast, rob, bod, bor, bunkers on delivery, on delivery, on board, tank, tanks, bunker capacity, fuel capacity, capacities, price, prices",
@@ -97,7 +97,7 @@ const MARKS = {
   name: "name, vessel, vsl, ship, vessel name, vessel's name, vessels name, ship name, ship's name, name of vessel, name of ship",
   /** Words that say nothing about the figure beside them. */
   filler:
-    "about, abt, ab, approx, approximately, appr, apprx, ca, circa, around, average, avg, a, an, the, of, is, are, has, her, she, with, in, when, while, whilst, for, up to, upto, max, maximum, total, totalling, capacity, cap, capa, space, number, nr, nbr, condition, moulded, mld, extreme, scantling, daily, per day, /day, pd, p/d, fuel, main engine, m/e, me, aux, auxiliary, auxiliaries, aux engine, aux engines, auxiliary engine, auxiliary engines, a/e, ae, generator, generators, resp, respectively, outside eca, outside seca, non eca, non-eca, non seca, non-seca, excl fw, excl fresh water, excluding fw, excluding fresh water, ex fw, incl fw, incl fresh water, including fresh water, excl, excluding, port of registry, home port, main holds, in holds, all holds, cargo holds, of holds, incl hatches, incl hatchways, including hatches, including hatchways, excl hatches, excluding hatchways",
+    "about, abt, ab, approx, approximately, appr, apprx, ca, circa, around, average, avg, a, an, the, of, is, are, has, her, she, with, in, when, while, whilst, for, both, max, maximum, total, totalling, capacity, cap, capa, space, number, nr, nbr, condition, moulded, mld, extreme, scantling, daily, per day, /day, pd, p/d, fuel, main engine, m/e, me, aux, auxiliary, auxiliaries, aux engine, aux engines, auxiliary engine, auxiliary engines, a/e, ae, generator, generators, resp, respectively, outside eca, outside seca, non eca, non-eca, non seca, non-seca, excl fw, excl fresh water, excluding fw, excluding fresh water, ex fw, incl fw, incl fresh water, including fresh water, excl, excluding, port of registry, home port, main holds, in holds, all holds, cargo holds, of holds, incl hatches, incl hatchways, including hatches, including hatchways, excl hatches, excluding hatchways",
 };
 
 const SPELLINGS = { ...UNITS, ...PARTICULARS, ...LOAD_LINES, ...PERFORMANCE, ...MARKS };

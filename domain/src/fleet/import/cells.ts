@@ -1,5 +1,6 @@
 import type { DecimalMark } from "../../numbers/format";
 import { readNumber } from "../../numbers/read";
+import { speed } from "../../records/fields";
 import type { Refusal } from "../../records/refusal";
 import { figureReaders, type FigureReader } from "../../tables/decimals";
 import type { Table } from "../../tables/table";
@@ -36,10 +37,11 @@ const BLANK = /^([-–—?]*|n\/?a|n\.a\.|#n\/a|tba|tbc|tbn|null|nan|unknown)$/i
 const ZERO = /^(nil|ndas)$/i;
 const FIGURE_AND_UNIT =
   /^(?:'|~ ?|(?:abt|about|approx|ca)\.? ?)?([-−+]?[\d.,'’\s]*\d\.?)\s*([a-z].*)?$/i;
+const SCIENTIFIC = /^\d([.,]\d+)?e[-+]?\d\d?$/i;
 const MAX_FIGURE_LENGTH = 40;
 /** Rows that sum up or annotate the table. */
 const NOT_A_VESSEL =
-  /^((grand |sub-?|fleet )?totals?|sum|average)\W*$|^(sources?|notes?|printed|exported|generated)\b.*[:\d]|^[*#] /i;
+  /^((grand |sub-?|fleet )?totals?|sum|average)\W*$|^(sources?|notes?|printed|exported|generated)\b.*[:\d]|^([*#] |```)/i;
 
 interface Cell {
   digits: string;
@@ -47,8 +49,12 @@ interface Cell {
   suffix: string;
 }
 
-function splitCell(text: string): Cell {
+function splitCell(typed: string): Cell {
+  // An East Asian keyboard types full-width digits.
+  const text = /[０-９]/.test(typed) ? typed.normalize("NFKC") : typed;
   if (ZERO.test(text)) return { digits: "0", suffix: "" };
+  if (SCIENTIFIC.test(text))
+    return { digits: Number(text.replace(",", ".")).toFixed(9), suffix: "" };
   const [, digits, suffix] = (text.length <= MAX_FIGURE_LENGTH && FIGURE_AND_UNIT.exec(text)) || [];
   return { digits: digits ?? text, suffix: suffix ?? "" };
 }
@@ -92,6 +98,18 @@ function readFigure(
   return unit === "cbft" || unit === "feet" ? convert(figure.value, unit) : figure.value;
 }
 
+/** Drops what a wrapped cell or a web page leaves in a name: line breaks and invisible spaces. */
+function readName(cell: string): string {
+  return unguardText(cell)
+    .replace(/[\u200b\ufeff]/g, "")
+    .replace(/[^\S ]+/g, " ")
+    .trim();
+}
+
+function couldSail({ ladenKts, ballastKts }: Given): boolean {
+  return speed.safeParse(ladenKts).success && speed.safeParse(ballastKts).success;
+}
+
 function readImo(text: string): string | Refusal {
   // A spreadsheet takes the number for an amount, and may save it as "9,074,729" or "9074729.0".
   const parsed = imoNumber.safeParse(
@@ -127,7 +145,7 @@ export function readRows(table: Table, columns: Columns, mark: DecimalMark | nul
     let refusal: Refusal | null = fault
       ? { code: "SHIFTED_CELLS", field: null, message: fault }
       : null;
-    const name = unguardText(cells[nameAt] ?? "");
+    const name = readName(cells[nameAt] ?? "");
     if (name) given.name = name;
     const imo = BLANK.test(cells[imoAt] ?? "") ? undefined : readImo(cells[imoAt] ?? "");
     if (typeof imo === "string") given.imo = imo;
@@ -141,9 +159,7 @@ export function readRows(table: Table, columns: Columns, mark: DecimalMark | nul
       else refusal ??= value;
     });
     const isSummary =
-      NOT_A_VESSEL.test((cells.find(Boolean) ?? "").slice(0, 200)) &&
-      !imo &&
-      !(given.ladenKts && given.ballastKts);
+      NOT_A_VESSEL.test((cells.find(Boolean) ?? "").slice(0, 200)) && !couldSail(given);
     return isSummary ? [] : [{ line, given, refusal }];
   });
 }

@@ -1,6 +1,6 @@
 import type { Table } from "../../tables/table";
-import { is, tokenize } from "../description/tokens";
-import type { Term } from "../description/vocabulary";
+import { is, tokenize, type Token } from "../description/tokens";
+import { BRACKETS, type Term } from "../description/vocabulary";
 import { overlaps, TARGETS, type Columns, type Target } from "./targets";
 
 interface Match {
@@ -40,6 +40,8 @@ function particularOf(has: Has): Target | null {
   if (has("draft")) return has("ballast") ? null : has("feet") ? "summerDraftFt" : "summerDraftM";
   if (has("loa")) return has("feet") ? "loaFt" : "loaM";
   if (has("grain")) return has("cbft") ? "grainCbft" : "grainCbm";
+  // "Bal" may be ballast.
+  if (has("bale") && !has("ballast")) return has("cbft") ? "baleCbft" : "baleCbm";
   return null;
 }
 
@@ -56,34 +58,42 @@ function performanceOf(has: Has): Target | null {
   return isSpeed ? "ballastKts" : "ifoSeaBallastTpd";
 }
 
+/** Parts "ladenKts" and "laden_kts", and spells out words that mean more in a heading than in prose. */
+function spellOut(heading: string): string {
+  return heading
+    .replace(/([a-z])([A-Z])/g, "$1 $2")
+    .replace(/[_\n]/g, " ")
+    .replace(/\b(fuel|m\/?e|main engine)\b(?! oil)/gi, "consumption")
+    .replace(/\b(aux(iliar(y|ies))?|a\/?e|generators?)\b/gi, "generators at sea");
+}
+
+function isNameHeading(heading: string, tokens: Token[]): boolean {
+  const onlyNames = tokens.every(
+    (token) =>
+      token.text === "s" || is(token, "name", "ship", "slash", "colon", "feet", ...BRACKETS),
+  );
+  // A lone "MT" is a row of units.
+  return (
+    onlyNames && tokens.some((token) => is(token, "name", "ship")) && !/^\W*mt\W*$/i.test(heading)
+  );
+}
+
 function match(heading: string): Match | null {
   const exact = FIELD_NAMES.get(squash(heading));
   if (exact) return { target: exact, doubt: 0 };
 
-  const spaced = heading.replace(/([a-z])([A-Z])/g, "$1 $2").replace(/[_\n]/g, " ");
-  const tokens = tokenize(spaced);
+  const spelt = spellOut(heading);
+  const tokens = tokenize(spelt);
   const has: Has = (...terms) => tokens.some((token) => is(token, ...terms));
-  if (has(...FOREIGN) || FOREIGN_WORDS.test(spaced)) return null;
+  if (has(...FOREIGN) || FOREIGN_WORDS.test(spelt) || (has("grain") && has("bale"))) return null;
+  if (isNameHeading(heading, tokens)) return { target: "name", doubt: 1 };
 
-  const strangers = tokens.filter((token) => is(token, "word") && token.text !== "s").length;
-  const isName =
-    tokens.length > 0 &&
-    strangers === 0 &&
-    has("name", "ship") &&
-    !has("number") &&
-    tokens.every((token) =>
-      is(token, "name", "ship", "slash", "colon", "open", "close", "word", "feet"),
-    );
-  const bale =
-    has("bale") && !has("ballast", "grain") ? (has("cbft") ? "baleCbft" : "baleCbm") : null;
-  const target =
-    (has("grain") && has("bale") ? null : particularOf(has)) ??
-    performanceOf(has) ??
-    bale ??
-    (isName && !/^\W*mt\W*$/i.test(heading) ? "name" : null);
-  if (!target || strangers > 2) return null;
+  const target = particularOf(has) ?? performanceOf(has);
+  const strangers = tokens.filter((token) => is(token, "word")).length;
+  const isGeneratorIfo = /generators/.test(spelt) && target?.startsWith("ifo");
+  if (!target || strangers > 2 || isGeneratorIfo) return null;
   const isSecondBest = has("idle", "cbft", "feet") || (target === "mgoSeaTpd" && has("ballast"));
-  return { target, doubt: strangers + (isSecondBest ? 1 : 0) + (target === "name" ? 1 : 0) };
+  return { target, doubt: strangers + (isSecondBest ? 1 : 0) };
 }
 
 export function isKnownHeading(heading: string): boolean {

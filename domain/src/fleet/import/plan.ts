@@ -16,8 +16,8 @@ export type RowStatus = PlannedRow["status"];
 
 /** A new vessel's id until it is saved, so that a preview depends on its inputs alone. */
 const UNSAVED_ID = "unsaved";
-/** The replacement character, or UTF-8 that was once read as Windows-1252: "Ã˜" for "Ø". */
-const GARBLED = /\uFFFD|Ã[\u0080-\u00bf˜…†‡–—‰œŸ]|â€/;
+/** A replacement or control character, or UTF-8 that was once read as Windows-1252: "Ã˜" for "Ø". */
+const GARBLED = /[\uFFFD\p{Cc}]|Ã[\u0080-\u00bf˜…†‡–—‰œŸ]|â€/u;
 
 /** A vessel as the import would leave it, and the line that speaks for it, if one does. */
 interface Slot {
@@ -56,6 +56,11 @@ function refuse({ line, given }: ReadRow, code: string, message: string): Planne
   return { line, given, status: "error", refusal: { code, message, field: null } };
 }
 
+function refuseRepeat(row: ReadRow, earlier: number): PlannedRow {
+  const message = `Line ${earlier} gives this vessel too. Keep one row, or tell them apart by IMO number.`;
+  return refuse(row, "REPEATED", message);
+}
+
 /** The row laid over the vessel that it matches, or over nothing. */
 function apply(row: ReadRow, before: Vessel | undefined): PlannedRow {
   const { line, given } = row;
@@ -92,13 +97,8 @@ function apply(row: ReadRow, before: Vessel | undefined): PlannedRow {
 /** Plans a row against the vessels that it could mean, and marks the one that it takes. */
 function planRow(row: ReadRow, candidates: Slot[], onNew: (slot: Slot) => void): PlannedRow {
   const free = candidates.filter(({ line }) => line === null);
-  if (candidates.length > 0 && free.length === 0) {
-    return refuse(
-      row,
-      "REPEATED",
-      `Line ${candidates[0]?.line} gives this vessel too. Keep one row, or tell them apart by IMO number.`,
-    );
-  }
+  const earlier = free.length === 0 && candidates[0]?.line;
+  if (earlier) return refuseRepeat(row, earlier);
   // Fleet allows two ships of one name or number, and an export of them must still come back.
   const named =
     free.length > 1
@@ -150,12 +150,12 @@ export function planImport(rows: ReadRow[], fleet: readonly Vessel[]): PlannedRo
   const byName = groupSlots(slots, ({ name }) => nameKey(name));
   const addByName = (slot: Slot) => addTo(byName, nameKey(slot.vessel.name), slot);
   const namesakes = ({ given }: ReadRow) => byName.get(nameKey(given.name ?? "")) ?? [];
+  const firstLines = new Map<string | undefined, number>();
   for (const row of unplanned().filter(({ given }) => given.imo)) {
-    const imo = row.given.imo ?? null;
-    const candidates = byImo.get(imo) ?? namesakes(row).filter(({ vessel }) => vessel.imo === null);
-    const result = planRow(row, candidates, addByName);
-    if (result.status !== "error") byImo.set(imo, [{ vessel: result.vessel, line: row.line }]);
-    planned.set(row, result);
+    const earlier = firstLines.get(row.given.imo);
+    const unnumbered = namesakes(row).filter(({ vessel }) => vessel.imo === null);
+    planned.set(row, earlier ? refuseRepeat(row, earlier) : planRow(row, unnumbered, addByName));
+    firstLines.set(row.given.imo, earlier ?? row.line);
   }
   for (const row of unplanned()) planned.set(row, planRow(row, namesakes(row), addByName));
   return rows.map((row) => planned.get(row) as PlannedRow);
