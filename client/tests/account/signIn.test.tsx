@@ -5,21 +5,10 @@ import { Text } from "react-native";
 import { SessionGate } from "@/account/components/SessionGate";
 import { SignedInRedirect } from "@/account/components/SignedInRedirect";
 import { signInState } from "@/account/hooks/useSignIn";
+import { secrets } from "@/platform/secrets";
 import { api, session } from "@/session/session";
 
-const mockKeychain = new Map<string, string>();
-let mockLink: string | null = null;
-
-jest.mock("expo-secure-store", () => ({
-  getItemAsync: async (key: string) => mockKeychain.get(key) ?? null,
-  setItemAsync: async (key: string, value: string) => void mockKeychain.set(key, value),
-  deleteItemAsync: async (key: string) => void mockKeychain.delete(key),
-}));
 jest.mock("expo-web-browser", () => ({ openAuthSessionAsync: jest.fn() }));
-jest.mock("expo-linking", () => ({
-  ...jest.requireActual("expo-linking"),
-  useLinkingURL: () => mockLink,
-}));
 jest.mock("expo-crypto", () => ({
   ...jest.requireActual("expo-crypto"),
   getRandomValues: (bytes: Uint8Array) => require("node:crypto").randomFillSync(bytes),
@@ -43,7 +32,7 @@ const redirectFrom = (url: string) =>
 let exchanges = 0;
 
 function launch(link: string | null = null) {
-  mockLink = link;
+  jest.spyOn(require("expo-linking"), "useLinkingURL").mockReturnValue(link);
   const routes = {
     _layout: () => (
       <SessionGate>
@@ -93,7 +82,7 @@ test("the button opens the server's page with PKCE, and its answer opens Home", 
     prompt: "login",
     code_challenge_method: "S256",
   });
-  expect(mockKeychain.get("session.tokens")).toContain(claims);
+  expect(await secrets.get("session.tokens")).toContain(claims);
 });
 
 test("The sign-in redirect opens the app from cold: sign-in finishes", async () => {
