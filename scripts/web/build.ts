@@ -56,6 +56,8 @@ async function writeServiceWorker(): Promise<void> {
     // Only the app's own routes: the sign-in page and the API must reach the server.
     navigateFallback: "/index.html",
     navigateFallbackAllowlist: [new RegExp(`^/(${routes.join("|")})?([/?]|$)`)],
+    // /auth is also the route of the phone's redirect.
+    navigateFallbackDenylist: [/^\/auth\//],
     clientsClaim: true,
     cleanupOutdatedCaches: true,
     inlineWorkboxRuntime: true,
