@@ -25,7 +25,9 @@ type Condition = (typeof CONDITIONS)[number];
 /** More than this a day is never the generators alone. */
 const MAX_GENERATOR_TPD = 6;
 /** Less than this a day is never a main engine. */
-const MIN_MAIN_ENGINE_TPD = 2;
+export const MIN_MAIN_ENGINE_TPD = 2;
+/** A second figure up to this, as in "28 + 0.1", is MGO that the writer did not name. */
+const USUAL_MGO_TPD = 0.5;
 
 interface Roles {
   speeds: Entry[];
@@ -33,6 +35,8 @@ interface Roles {
   /** IFO that the generators burn on top of the main engine's. */
   addedIfo: Entry[];
   generatorMgo: Entry[];
+  /** Small burns that lack a fuel or a duty, and are probably the generators' MGO. */
+  likelyMgo: Entry[];
 }
 
 function sortByRole(sets: Entry[][]): Roles {
@@ -55,10 +59,16 @@ function sortByRole(sets: Entry[][]): Roles {
     speeds: entries.filter((entry) => entry.kind === "speed" && !alternatives.has(entry)),
     mainBurns,
     addedIfo: ifo.filter(
-      (entry) => entry.fuel === "ifo" && entry.duty && entry.value > 0 && !isMain(entry),
+      (entry) =>
+        entry.duty &&
+        !isMain(entry) &&
+        (entry.fuel ? entry.value > 0 : entry.followsPlus && entry.value > USUAL_MGO_TPD),
     ),
     generatorMgo: burns.filter(
       ({ fuel, duty, value }) => fuel === "mgo" && duty && value <= mgoLimit,
+    ),
+    likelyMgo: burns.filter(({ fuel, duty, value }) =>
+      fuel === "mgo" ? !duty && value <= mgoLimit : !fuel && duty && value <= USUAL_MGO_TPD,
     ),
   };
 }
@@ -107,14 +117,23 @@ function readCondition({ speeds, mainBurns, addedIfo }: Roles, condition: Condit
   return combine([ownSpeeds, ask(`Is this the ${condition.duty} consumption?`, burns)]);
 }
 
-/** Speeds and burns at sea. Of two sets, such as full and eco, neither is chosen for the user. */
-export function readAtSea(tokens: Token[], sets: Entry[][]): Reading {
-  const roles = sortByRole(sets);
+function readGenerators(tokens: Token[], { generatorMgo, likelyMgo }: Roles): Reading {
   const noDiesel = tokens
     .filter((token) => is(token, "noDiesel"))
     .map(({ start, end }): Finding => ({ figure: "mgoSeaTpd", value: 0, start, end }));
+  const stated = [...generatorMgo.map((entry) => findingOf("mgoSeaTpd", entry)), ...noDiesel];
+  if (stated.length > 0) return settle(stated);
+  return ask(
+    "Is this the generators' MGO at sea?",
+    likelyMgo.map((entry) => choiceOf(findingOf("mgoSeaTpd", entry))),
+  );
+}
+
+/** Speeds and burns at sea. Of two sets, such as full and eco, neither is chosen for the user. */
+export function readAtSea(tokens: Token[], sets: Entry[][]): Reading {
+  const roles = sortByRole(sets);
   return combine([
     ...CONDITIONS.map((condition) => readCondition(roles, condition)),
-    settle([...roles.generatorMgo.map((entry) => findingOf("mgoSeaTpd", entry)), ...noDiesel]),
+    readGenerators(tokens, roles),
   ]);
 }

@@ -14,6 +14,7 @@ export interface Entry extends Span {
   duty: Duty | null;
   fuel: Fuel | null;
   mode: string | null;
+  followsPlus: boolean;
 }
 
 export function findingOf(figure: FigureName, { value, start, end }: Entry): Finding {
@@ -59,7 +60,7 @@ function speedDuties(tokens: Token[], set: RateSet, next: RateSet | undefined): 
 
 function entriesOf(tokens: Token[], set: RateSet, previous?: RateSet, next?: RateSet): Entry[] {
   const span = spanOf(tokens, set);
-  return set.rates.flatMap(({ kind, values, fuel, mode }) => {
+  return set.rates.flatMap(({ kind, values, fuel, mode, first }) => {
     const duties =
       kind === "burn" ? burnDuties(tokens, set, previous) : speedDuties(tokens, set, next);
     const entry = (value: number, duty: Duty | null): Entry => ({
@@ -68,6 +69,7 @@ function entriesOf(tokens: Token[], set: RateSet, previous?: RateSet, next?: Rat
       duty,
       fuel,
       mode,
+      followsPlus: is(tokens[first - 1], "plus"),
       ...span,
     });
     if (duties.length === 0)

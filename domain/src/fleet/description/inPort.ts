@@ -1,7 +1,9 @@
 import { VESSEL_FIGURES } from "../figures";
+import { MIN_MAIN_ENGINE_TPD } from "./atSea";
 import { isInPort, type Duty } from "./dutyLabels";
 import { findingOf, type Entry } from "./entries";
 import { ask, choiceOf, combine, settle, type Reading } from "./findings";
+import type { Fuel } from "./lists";
 
 const LABELS: Partial<Record<Duty, string>> = {
   working: "Working",
@@ -35,30 +37,36 @@ function settleFuel(
   );
 }
 
+/** The fuel of the port burns that name none. It is IFO unless the text points to MGO. */
+function unnamedFuel(inPort: Entry[], atSea: Entry[]): Fuel {
+  const named = inPort.filter(({ fuel }) => fuel !== null);
+  if (named.length === 0) {
+    const runsOnMgo =
+      atSea.every(({ fuel }) => fuel === "mgo") &&
+      atSea.some(({ value }) => value > MIN_MAIN_ENGINE_TPD);
+    return runsOnMgo ? "mgo" : "ifo";
+  }
+  // "Idle 2.5 / working 4.5 mt MGO" names its fuel once; "3 mt + 0.1 MGO" leaves IFO unsaid.
+  const [first] = named;
+  const namesAll =
+    named.every(({ fuel }) => fuel === "mgo") &&
+    inPort.every(
+      ({ fuel, duty, value }) => fuel || (duty !== first?.duty && value < (first?.value ?? 0) * 4),
+    );
+  return namesAll ? "mgo" : "ifo";
+}
+
 /** The daily burn in port, for each fuel. */
 export function readInPort(sets: Entry[][]): Reading {
   const burns = sets.flat().filter(({ kind }) => kind === "burn");
   const entries = burns.filter(
     ({ duty, value }) => isInPort(duty) && (duty === "discharging" || value <= MAX_PORT_TPD),
   );
-  const fuels = new Set(entries.map(({ fuel }) => fuel));
-  // "Idle 2.5 / working 4.5 mt MGO" names its fuel once; "3 mt + 0.1 MGO" leaves IFO unsaid.
-  const dutiesOfMgo = new Set(entries.filter(({ fuel }) => fuel === "mgo").map(({ duty }) => duty));
-  const largestMgo = entries.reduce(
-    (most, { fuel, value }) => (fuel === "mgo" ? Math.max(most, value) : most),
-    0,
+  const unnamed = unnamedFuel(
+    entries,
+    burns.filter(({ duty }) => !isInPort(duty)),
   );
-  const allMgo = fuels.has("mgo")
-    ? !fuels.has("ifo") &&
-      entries.every(
-        ({ fuel, duty, value }) => fuel || (!dutiesOfMgo.has(duty) && value < largestMgo * 4),
-      )
-    : !fuels.has("ifo") &&
-      burns.some(({ fuel }) => fuel === "mgo") &&
-      burns.every(({ fuel, duty }) => fuel === "mgo" || isInPort(duty));
-  const of = (wanted: string) =>
-    entries.filter(({ fuel }) => (fuel ?? (allMgo ? "mgo" : "ifo")) === wanted);
-
+  const of = (wanted: Fuel) => entries.filter(({ fuel }) => (fuel ?? unnamed) === wanted);
   const canWork = entries.some(({ duty }) => duty !== "idle" && duty !== "port");
   return combine([
     settleFuel("ifoPortTpd", of("ifo"), canWork),

@@ -7,7 +7,8 @@ import { ASIDE, type Particular } from "./vocabulary";
 /** A label with what qualifies it, as in "DWT (summer/winter):". */
 function withAside(tokens: Token[], label: Stretch): Stretch {
   const end = skip(tokens, label.last + 1, 1, "slash", "comma", ...ASIDE);
-  return is(tokens[end], "colon") ? { ...label, last: end - 1 } : label;
+  const isBracketed = is(tokens[label.last + 1], "open") && is(tokens[end - 1], "close");
+  return isBracketed || is(tokens[end], "colon") ? { ...label, last: end - 1 } : label;
 }
 
 function claimSingles(tokens: Token[], taken: Set<number>): Claim[] {

@@ -1,6 +1,6 @@
 import type { Span } from "./findings";
 import { is, type Token } from "./tokens";
-import type { Term } from "./vocabulary";
+import { DUTIES, SEASONS, type Term } from "./vocabulary";
 
 /** A ship's name, and the tokens from its "MV" to its last word. */
 export interface Naming extends Span {
@@ -30,10 +30,15 @@ const ENDS_NAME: Term[] = [
   "burn",
   "noDiesel",
 ];
+/** Words of the trade that ships are also named after. */
+const MAY_BE_LABELS: Term[] = ["grain", "bale", "constants", "beam", "tpc", ...DUTIES, ...SEASONS];
 const AFTER_NAME =
   /^(open|opens|opening|ex|flag|spot|ppt|eta|dely|sdbc|bulker|bulk|tanker|geared|gearless|type|class|'|(handy|supra|ultra|pana|kamsar|afra|suez|cape)(max|size)?)$/;
-/** Words that join a sentence, where a name would have ended: "MV Alfa is a ...". */
-const SENTENCE = /\s(is|has|with|of \d|about|abt|approx)\b.*/i;
+/** A closing quotation mark, or a sentence going on: "MV Alfa is a ...". */
+const PAST_NAME = /(["“”*]|\s(is|has|with|about|abt|approx)\b)[^]*/i;
+/** Words such as "The" and a final "A" are no tokens, but they are part of a name. */
+const LEADING_FILLER = /\b(the|a|an|ca|max|cap) $/i;
+const TRAILING_FILLER = /^ (a|max)(?= *([\n\r,("”]|$))/i;
 
 function endsName(tokens: Token[], index: number): boolean {
   const token = tokens[index];
@@ -48,11 +53,16 @@ function endsName(tokens: Token[], index: number): boolean {
       is(next, "slash", "on", "dwt", "times", "count")
     );
   }
-  const isLabel = is(token, "grain", "bale", "laden", "ballast", "idle", "constants", "summer");
+  return is(token, ...MAY_BE_LABELS) && leadsFigures(tokens, index);
+}
+
+/** Tells the "Tropical" of "Alfa tropical DWT 59,850" from that of "Star Tropical 58,328 DWT". */
+function leadsFigures(tokens: Token[], index: number): boolean {
+  const [next, second] = [tokens[index + 1], tokens[index + 2]];
+  if (is(next, "number")) return !is(second, "dwt", "built");
   return (
-    isLabel &&
-    token.text.length > 1 &&
-    (is(next, "colon", "slash", "dwt") || (is(next, "number") && !is(tokens[index + 2], "dwt")))
+    is(next, "colon", "dwt", "draft", "idle", "working") ||
+    (is(next, "slash") && is(second, ...MAY_BE_LABELS))
   );
 }
 
@@ -62,18 +72,11 @@ function nameFrom(source: string, tokens: Token[], first: number, from: number):
   while (end - start < MAX_NAME_TOKENS && !endsName(tokens, end)) end++;
   const [head, tail] = [tokens[start], tokens[end - 1]];
   if (end === start || !head || !tail || is(head, "number")) return null;
-  // Words such as "The" and a final "A" are no tokens, but they are part of a name.
   const lead =
-    /(?:\b(?:the|a|an|ca|max|cap) )?$/i.exec(
-      source.slice(Math.max(tokens[start - 1]?.end ?? 0, head.start - 5), head.start),
-    )?.[0] ?? "";
-  const trail =
-    /^ (?:a|max|star)(?= *(?:[\n\r,("”]|$))/i.exec(source.slice(tail.end, tail.end + 8))?.[0] ?? "";
-  const text = (lead + source.slice(head.start, tail.end) + trail)
-    .replace(SENTENCE, "")
-    .replace(/["“”*].*/, "")
-    .replace(/\s+/g, " ")
-    .trim();
+    LEADING_FILLER.exec(source.slice(tokens[start - 1]?.end ?? 0, head.start).slice(-5))?.[0] ?? "";
+  const trail = TRAILING_FILLER.exec(source.slice(tail.end, tail.end + 8))?.[0] ?? "";
+  const written = lead + source.slice(head.start, tail.end) + trail;
+  const text = written.replace(PAST_NAME, "").replace(/\s+/g, " ").trim();
   if (text.length > MAX_NAME_LENGTH) return null;
   return {
     text,

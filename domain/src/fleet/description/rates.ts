@@ -37,6 +37,9 @@ const KNOTS = { min: 5, max: 28 };
 /** Laden and ballast speeds are never further apart, so "13/22" is a speed and its burn. */
 const MAX_KNOTS_APART = 3.5;
 
+/** Room for an aside such as "working (4 cranes) 5 mt". */
+const MAX_STRANGERS = 3;
+
 const ASIDES: Term[] = [...BRACKETS, ...DUTIES];
 const SPEED_TO_BURN: Term[] = [
   "on",
@@ -113,34 +116,46 @@ function kindOfBare(place: Place): Kind {
   return pairSpread(place) !== null && !is(tokens[list.first - 2], "slash") ? "pair" : "speed";
 }
 
-function kindOf(place: Place): Kind {
-  const { tokens, list, context } = place;
-  if (isKnots(list.unit)) return "speed";
-  const gap = gapAfterSpeed(place);
-  if (gap?.some((token) => is(token, "on")) && !listAfterOn(place, list.last)) return "burn";
-  const partner = listAfterOn(place, list.last);
-  if (partner && isKnots(partner.unit)) return "burn";
-  if (partner && !list.unit) return "speed";
+/** The kind that an "on" between two figures gives each of them. */
+function kindByOn(place: Place): Kind {
+  const partner = listAfterOn(place, place.list.last);
+  if (!partner) return gapAfterSpeed(place)?.some((token) => is(token, "on")) ? "burn" : null;
+  return isKnots(partner.unit) ? "burn" : place.list.unit ? null : "speed";
+}
 
-  const unit = list.unit ?? (list.fuel ? "tonnes" : borrowedUnit(place));
-  if (isKnots(unit)) return "speed";
-  const dutyFollows = is(tokens[skip(tokens, list.last + 1, 1, "open", ...FUELS)], ...DUTIES);
-  const isExpected = context.expectsRate || dutyFollows;
+/** "13/28", where a speed is due and the two are too far apart to be two speeds. */
+function isPair(place: Place, unit: Unit | null): boolean {
+  const { tokens, list, context } = place;
+  const { topics } = context;
   const expectsBurns =
-    gap !== null ||
-    (context.topics.length === 1 && (unit !== null || context.topics[0] === "burn"));
-  const isAtSea = !is(
+    gapAfterSpeed(place) !== null ||
+    (topics.length === 1 && (unit !== null || topics[0] === "burn"));
+  const isInPort = is(
     tokens[skip(tokens, list.first - 1, -1, "colon", ...BRACKETS)],
     "port",
     "idle",
     "working",
   );
-  if (isExpected && isAtSea && (pairSpread(place) ?? 0) > MAX_KNOTS_APART && !expectsBurns)
-    return "pair";
+  return !expectsBurns && !isInPort && (pairSpread(place) ?? 0) > MAX_KNOTS_APART;
+}
 
+function kindOf(place: Place): Kind {
+  const { tokens, list, context } = place;
+  const plainKind = isKnots(list.unit) ? "speed" : kindByOn(place);
+  if (plainKind) return plainKind;
+
+  const unit = list.unit ?? (list.fuel ? "tonnes" : borrowedUnit(place));
+  const dutyFollows = is(tokens[skip(tokens, list.last + 1, 1, "open", ...FUELS)], ...DUTIES);
+  const isExpected = context.expectsRate || dutyFollows;
+  if (isExpected && isPair(place, unit)) return "pair";
+  if (isKnots(unit)) return "speed";
   if (unit === "perDay" || list.fuel) return "burn";
-  if (unit === "tonnes")
-    return isExpected || gap || (context.hasDuty && context.strangers <= 3) ? "burn" : null;
+
+  const gap = gapAfterSpeed(place);
+  if (unit === "tonnes") {
+    const followsDuty = context.hasDuty && context.strangers <= MAX_STRANGERS;
+    return isExpected || followsDuty || gap ? "burn" : null;
+  }
   if (!isExpected || unit) return null;
   return gap?.some((token) => is(token, "burn")) ? "burn" : kindOfBare(place);
 }

@@ -18,6 +18,10 @@ const MAX_REACH = 24;
 export const hasSpeed = ({ rates }: RateSet): boolean => rates.some(({ kind }) => kind === "speed");
 export const hasBurn = ({ rates }: RateSet): boolean => rates.some(({ kind }) => kind === "burn");
 
+function isAtSea(tokens: Token[], set: RateSet): boolean {
+  return hasSpeed(set) || is(tokens[set.first - 1], "on");
+}
+
 function joinsSet(tokens: Token[], set: RateSet, rate: Rate): boolean {
   if (set.rates.length >= MAX_RATES_IN_SET || gapHas(tokens, set, rate, "newline", ...DUTIES))
     return false;
@@ -26,7 +30,7 @@ function joinsSet(tokens: Token[], set: RateSet, rate: Rate): boolean {
   if (!hasBurn(set)) return true;
 
   const hasOwnDuty =
-    hasSpeed(set) && is(tokens[skip(tokens, rate.last + 1, 1, "mgo")], "sea", "port");
+    isAtSea(tokens, set) && is(tokens[skip(tokens, rate.last + 1, 1, "mgo")], "sea", "port");
   if (hasOwnDuty || gapHas(tokens, set, rate, "comma", "stop")) return false;
   const isSecondFuel = set.rates.every(
     ({ kind, fuel }) => kind === "speed" || (fuel ?? "ifo") !== (rate.fuel ?? "ifo"),
@@ -46,8 +50,7 @@ function groupRates(tokens: Token[], rates: Rate[]): RateSet[] {
 }
 
 function strength(tokens: Token[], label: DutyLabel, set: RateSet): number {
-  const isAtSea = hasSpeed(set) || is(tokens[set.first - 1], "on");
-  if (isAtSea && label.duties.every(isInPort)) return 0;
+  if (isAtSea(tokens, set) && label.duties.every(isInPort)) return 0;
   const follows = label.first > set.last;
   // A fuel's grade and sulphur content may stand between a burn and its duty.
   const last = follows
@@ -59,7 +62,7 @@ function strength(tokens: Token[], label: DutyLabel, set: RateSet): number {
   // A speed is at sea anyway, and a burn after "on" can take its speed's duty.
   if (isVague) return bonded * (hasSpeed(set) ? 0.1 : 0.6);
   if (hasSpeed(set)) return bonded + 3;
-  return isAtSea && !follows ? bonded / 3 : bonded;
+  return isAtSea(tokens, set) && !follows ? bonded / 3 : bonded;
 }
 
 /** A set with no label of its own, among its neighbours. */
@@ -86,11 +89,22 @@ function freeHeading({ heading, previous }: Orphan): DutyLabel | undefined {
     : undefined;
 }
 
+/** In "port 2.8; MGO 0.1" the MGO may be for the whole description, not for port. */
+function standsAlone({ tokens, set }: Orphan, previous: RateSet): boolean {
+  const gap = tokens.slice(previous.last + 1, set.first);
+  return (
+    previous.duties.some(isInPort) &&
+    previous.rates.every(({ fuel }) => fuel === null) &&
+    set.rates[0]?.fuel === "mgo" &&
+    gap.some((token) => token.text === ";" || is(token, "newline", "stop"))
+  );
+}
+
 function dutiesOfBurns(orphan: Orphan): Duty[] {
   const { earlier, previous } = orphan;
   const heading = freeHeading(orphan);
   if (heading) return isNear(orphan, heading, 3) ? heading.duties : [];
-  if (!previous || !isNear(orphan, previous, 2)) return [];
+  if (!previous || !isNear(orphan, previous, 2) || standsAlone(orphan, previous)) return [];
   // "13 kn laden / 14 kn ballast on 28 mt" gives one burn for both.
   const speeds = [earlier, previous].flatMap((other) =>
     other && !hasBurn(other) && other.duties.length === 1 ? other.duties : [],
