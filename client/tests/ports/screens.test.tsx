@@ -2,7 +2,7 @@ import { findCataloguePort } from "@maritime/domain/ports/catalogue";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import Constants from "expo-constants";
 import { useNetworkState } from "expo-network";
-import MapView from "react-native-maps";
+import { GoogleMap } from "@/platform/GoogleMap";
 import { comparePorts } from "@/ports/comparison";
 import { CoastMap } from "@/ports/components/CoastMap";
 import { SeaMap } from "@/ports/components/SeaMap";
@@ -25,7 +25,7 @@ test.each([
         nativeEvent: { layout: { width: 360 } },
       });
     });
-    const drawn = [screen.UNSAFE_queryByType(MapView), screen.UNSAFE_queryByType(CoastMap)];
+    const drawn = [screen.UNSAFE_queryByType(GoogleMap), screen.UNSAFE_queryByType(CoastMap)];
     expect(drawn.map(Boolean)).toEqual([map === "Google's", map !== "Google's"]);
   },
 );

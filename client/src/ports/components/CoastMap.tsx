@@ -31,7 +31,7 @@ function Shores({ frame: { left, top, scale, width, height } }: { frame: Frame }
         strokeLinejoin="round"
       />
       <Path d={land} fill={theme.land} fillRule="evenodd" />
-      <Path d={lakes} fill={theme.sea} stroke={theme.separator} strokeWidth={0.5} />
+      <Path d={lakes} fill={theme.sea} stroke={theme.sea} strokeWidth={0.5} />
     </>
   );
 }

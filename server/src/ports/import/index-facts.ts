@@ -30,7 +30,7 @@ const RESTRICTIONS = {
   "Entrance Restriction - Tide": "tide",
   "Entrance Restriction - Heavy Swell": "heavy swell",
   "Entrance Restriction - Ice": "ice",
-  "Entrance Restriction - Other": "causes that the index does not name",
+  "Entrance Restriction - Other": "other causes",
 };
 
 const SERVICES = {
@@ -80,6 +80,10 @@ export function indexFacts(cells: Cells, remark: (message: string) => void): Par
 
   const restrictions = Object.keys(RESTRICTIONS).map(said);
   const causes = Object.values(RESTRICTIONS).filter((_, index) => restrictions[index]);
+  const onlyOther = causes.length === 1 && restrictions.at(-1);
+  const named = onlyOther
+    ? "causes that the index does not name"
+    : new Intl.ListFormat("en-GB").format(causes);
   const figures = {
     "Maximum beam": metres(BEAM),
     "Maximum draft offshore": draft(OFFSHORE_DRAFT),
@@ -87,7 +91,7 @@ export function indexFacts(cells: Cells, remark: (message: string) => void): Par
     "Tidal range": metres(TIDAL_RANGE),
   };
   const draftNotes = [
-    causes.length > 0 && `Entrance restricted by ${new Intl.ListFormat("en-GB").format(causes)}.`,
+    causes.length > 0 && `Entrance restricted by ${named}.`,
     said(OVERHEAD) && "Overhead limits apply.",
     said(COMPULSORY) && "Pilotage is compulsory.",
     ...Object.entries(figures).map(([name, value]) => value !== null && `${name} ${value} m.`),
