@@ -6,20 +6,28 @@ import { button, expect, fillIn, labelled, shown, test } from "./support/test";
 test.use({
   // eslint-disable-next-line no-empty-pattern -- Playwright needs the pattern
   async site({}, use) {
-    // The script behind `npm start`, so that a signal reaches the server.
-    const site = await startSite({}, [process.execPath, "scripts/server/start.js"]);
+    const site = await startSite({}, ["npm", "start"]);
     await use(site);
     await site.close();
   },
 });
 
-test("the main job: sign in, add a vessel, price a voyage, work offline, see a request arrive", async ({ device, newDevice }) => {
+test("the main job: sign in, add a vessel, price a voyage, work offline, see a request arrive", async ({
+  device,
+  newDevice,
+}) => {
   test.slow();
   const { page } = device;
 
   await test.step("a 14/15 kt vessel feeds the Estimator", async () => {
     await button(page, "Add your first vessel").click();
-    await fillIn(page, { Name: "Test One", "Laden speed": 14, "Ballast speed": 15, "IFO at sea, laden": 30, "MGO at sea, generators": 0.1 });
+    await fillIn(page, {
+      Name: "Test One",
+      "Laden speed": 14,
+      "Ballast speed": 15,
+      "IFO at sea, laden": 30,
+      "MGO at sea, generators": 0.1,
+    });
     await button(page, "Save").click();
     await expect(page.getByRole("heading", { name: "Test One" })).toBeVisible();
     await page.goto("/estimates/new");
@@ -31,7 +39,15 @@ test("the main job: sign in, add a vessel, price a voyage, work offline, see a r
   await test.step("the estimate reopens with the same TCE", async () => {
     await fillIn(page, { "Laden speed": 12, "Laden distance": 10000 });
     await expect(labelled(page, "Sea days")).toContainText("34.72");
-    await fillIn(page, { Name: "Grain", "Cargo quantity": 55000, "Freight rate": 25, Commission: 3.75, "Port costs": 120000, "IFO price": 600, "MGO price": 800 });
+    await fillIn(page, {
+      Name: "Grain",
+      "Cargo quantity": 55000,
+      "Freight rate": 25,
+      Commission: 3.75,
+      "Port costs": 120000,
+      "IFO price": 600,
+      "MGO price": 800,
+    });
     await expect(labelled(page, "TCE")).toContainText("16,579.00");
     await button(page, "Save").click();
     await expect(page.getByRole("heading", { name: "Grain" })).toBeVisible();

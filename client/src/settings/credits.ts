@@ -12,7 +12,8 @@ export const CREDITS: readonly { what: string; source: string }[] = [
   },
   {
     what: "Time zones",
-    source: "timezone-boundary-builder, through geo-tz. © OpenStreetMap contributors (ODbL 1.0).",
+    source:
+      "The IANA database, through FormatJS (MIT), and timezone-boundary-builder, through geo-tz. © OpenStreetMap contributors (ODbL 1.0).",
   },
   { what: "Coastlines", source: "Natural Earth (public domain), through world-atlas." },
   {

@@ -31,6 +31,7 @@ jest.mock("expo-secure-store", () => {
   };
 });
 jest.mock("expo-network", () => ({
+  useNetworkState: () => ({ isConnected: false, isInternetReachable: false }),
   getNetworkStateAsync: async () => ({ isConnected: false }),
   addNetworkStateListener: () => ({ remove() {} }),
 }));

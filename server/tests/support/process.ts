@@ -8,7 +8,8 @@ export async function spawnServer(
   environment: Environment,
   [program, ...words]: string[] = [process.execPath, ...MARITIME],
 ) {
-  const child = spawn(program!, [...words, "serve"], { env: { ...process.env, ...environment } });
+  const serving = words.includes("start") ? words : [...words, "serve"];
+  const child = spawn(program!, serving, { env: { ...process.env, ...environment } });
   const exited = once(child, "close");
   let output = "";
   await new Promise<void>((resolve, reject) => {

@@ -2,7 +2,6 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { PropsWithChildren } from "react";
 import { View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardRoot } from "@/platform/keyboard";
 import { SyncBanner } from "@/sync/components/SyncBanner";
 import { DialogHost } from "@/ui/DialogHost";
@@ -19,7 +18,7 @@ export function AppFrame({ showTools, children }: PropsWithChildren<{ showTools:
   const desk = useIsDesk();
   const base = theme.scheme === "dark" ? DarkTheme : DefaultTheme;
   return (
-    <GestureHandlerRootView style={styles.frame}>
+    <View style={styles.frame}>
       <KeyboardRoot>
         <ThemeProvider value={{ ...base, colors: { ...base.colors, background: theme.page } }}>
           <View style={styles.panes}>
@@ -35,7 +34,7 @@ export function AppFrame({ showTools, children }: PropsWithChildren<{ showTools:
           <StatusBar style="auto" />
         </ThemeProvider>
       </KeyboardRoot>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
-import { Gesture } from "react-native-gesture-handler";
+import { Gesture, GestureHandlerRootView } from "react-native-gesture-handler";
 import ReorderableList, { reorderItems } from "react-native-reorderable-list";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { orderLikedPorts, useLikedIds } from "@/ports/hooks/useLikes";
@@ -13,7 +13,7 @@ import { LikedRow } from "./LikedRow";
 /** Just past a row's own long press, so that a swipe or a scroll is never taken for a drag. */
 const DRAG_AFTER_MS = 520;
 
-export function LikedPorts() {
+export default function LikedPorts() {
   const { bottom } = useSafeAreaInsets();
   const stored = useLikedIds();
   const [editing, setEditing] = useState(false);
@@ -48,27 +48,29 @@ export function LikedPorts() {
         />
       }
     >
-      <ReorderableList
-        data={ids}
-        keyExtractor={(id) => id}
-        panGesture={pan}
-        onReorder={({ from, to }) => void move(from, to)}
-        contentContainerStyle={{ marginTop: -1, paddingBottom: bottom + 16 }}
-        renderItem={({ item, index }) => (
-          <LikedRow
-            portId={item}
-            editing={editing}
-            onUp={index > 0 ? () => move(index, index - 1) : undefined}
-            onDown={index < ids.length - 1 ? () => move(index, index + 1) : undefined}
-          />
-        )}
-        ListFooterComponent={
-          <Text variant="secondary" style={styles.hint}>
-            Hold and drag a port to move it, or swipe left to remove it. Edit does both with
-            buttons.
-          </Text>
-        }
-      />
+      <GestureHandlerRootView>
+        <ReorderableList
+          data={ids}
+          keyExtractor={(id) => id}
+          panGesture={pan}
+          onReorder={({ from, to }) => void move(from, to)}
+          contentContainerStyle={{ marginTop: -1, paddingBottom: bottom + 16 }}
+          renderItem={({ item, index }) => (
+            <LikedRow
+              portId={item}
+              editing={editing}
+              onUp={index > 0 ? () => move(index, index - 1) : undefined}
+              onDown={index < ids.length - 1 ? () => move(index, index + 1) : undefined}
+            />
+          )}
+          ListFooterComponent={
+            <Text variant="secondary" style={styles.hint}>
+              Hold and drag a port to move it, or swipe left to remove it. Edit does both with
+              buttons.
+            </Text>
+          }
+        />
+      </GestureHandlerRootView>
     </Screen>
   );
 }
