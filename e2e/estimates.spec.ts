@@ -203,3 +203,15 @@ test("deleting an estimate that a voyage links to confirms, then clears the link
     .poll(async () => (await api.get("/api/voyages")).body)
     .toMatchObject([{ id: "v1", estimateId: null }]);
 });
+
+test("an estimate stored with no copy of its vessel opens, and takes her figures", async ({
+  device,
+}) => {
+  const { page } = device;
+  const { vessel, vesselAsTaken, ...bare } = sampleEstimate();
+  await seed(device, { vessels: [sampleVessel()], estimates: [bare] });
+  await page.goto("/estimates/grain");
+  await button(page, "Update from Fleet").click();
+  await button(page, "Update").click();
+  await expect(labelled(page, "TCE")).toContainText("16,785.94");
+});

@@ -1,0 +1,37 @@
+import { act, fireEvent, screen, waitFor, within } from "expo-router/testing-library";
+import { readRecords, saveRecord } from "@/sync/hooks/useRecords";
+import { sampleVessel } from "../../../domain/tests/fleet/samples";
+import { openApp, signInOffline } from "../support/app";
+
+beforeAll(signInOffline);
+
+const press = (name: string | RegExp) => fireEvent.press(screen.getByRole("button", { name }));
+
+it("prices a voyage on a chosen vessel and saves it with no link", async () => {
+  await openApp("/estimates/new");
+  await act(() => saveRecord("vessels", sampleVessel()));
+  press(/^Vessel:/);
+  press(/Test Supramax/);
+  await screen.findByDisplayValue("12.5");
+
+  const typed = {
+    "Laden distance": "10000",
+    "Cargo quantity": "55000",
+    "Freight rate": "25",
+    Commission: "3,75",
+    "IFO price": "600",
+    "MGO price": "800",
+    "Port costs": "120000",
+  };
+  for (const [label, text] of Object.entries(typed)) {
+    fireEvent.changeText(screen.getAllByLabelText(label)[0]!, text);
+  }
+  expect(within(screen.getByLabelText("TCE")).getByText("16,579.00")).toBeTruthy();
+
+  press("Save");
+  await waitFor(() =>
+    expect(readRecords("estimates")).toMatchObject([
+      { name: "Test Supramax, 55,000 t", result: { tcePerDay: 16579 } },
+    ]),
+  );
+});
