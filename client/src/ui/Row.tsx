@@ -21,6 +21,8 @@ interface RowProps {
   trailing?: ReactNode;
   chevron?: boolean;
   selected?: boolean;
+  /** Makes the row one answer of a radio group. */
+  checked?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
 }
@@ -61,7 +63,8 @@ export function Row(props: PropsWithChildren<RowProps>) {
       {props.leading}
       {onPress ? (
         <Pressable
-          role="button"
+          role={props.checked === undefined ? "button" : "radio"}
+          aria-checked={props.checked}
           onPress={() => onPress()}
           onLongPress={props.onLongPress}
           style={({ pressed }) => [styles.body, pressed && styles.pressed]}

@@ -1,8 +1,9 @@
 import { skip } from "./pairing";
-import { is, type Token } from "./tokens";
+import { is, isAny, type Token } from "./tokens";
 import { BRACKETS, DUTIES, UNIT_TERMS, type Term } from "./vocabulary";
 
 const BETWEEN_TOPICS: Term[] = ["slash", "plus", "dash", "comma", ...BRACKETS, ...UNIT_TERMS];
+const JOINERS: Term[] = ["slash", "colon", "on", "open", "plus", "dash", "ifo", "mgo"];
 const CHANGES_SUBJECT: Term[] = ["dwt", "loa", "beam", "grain", "draft", "count", "built"];
 
 /** What the words so far say of the figures that follow them. */
@@ -40,9 +41,10 @@ export class Context {
 
   private read(index: number): void {
     const token = this.tokens[index] as Token;
+    if (isAny(token, JOINERS)) return;
     if (is(token, "speed", "burn")) this.readTopic(token, index);
     if (is(token, "eco", "full")) this.mode = is(token, "eco") ? "Eco" : "Full";
-    if (is(token, ...DUTIES)) this.hasDuty = true;
+    if (isAny(token, DUTIES)) this.hasDuty = true;
     if (is(token, "eca")) this.inEca = true;
     if (is(token, "otherUse")) this.otherUse = "ahead";
     if (is(token, "number", "comma", "stop", "close") && this.otherUse) this.otherUse = "passed";
@@ -50,7 +52,7 @@ export class Context {
     if (is(token, "speed", "burn", "eco", "full", ...DUTIES)) {
       this.strangers = 0;
       if (this.otherUse === "passed") this.otherUse = null;
-    } else if (is(token, ...CHANGES_SUBJECT)) {
+    } else if (isAny(token, CHANGES_SUBJECT)) {
       Object.assign(this, { topics: [], hasDuty: false, strangers: this.strangers + 1 });
     } else if (is(token, "word", "gear", "number")) {
       this.strangers++;

@@ -1,6 +1,6 @@
 import { indexesWhere, skip, type Stretch } from "./pairing";
 import type { Rate } from "./rates";
-import { is, type Token } from "./tokens";
+import { is, isAny, type Token } from "./tokens";
 import { BRACKETS, DUTIES, type Term } from "./vocabulary";
 
 /** What the ship is doing while she makes a speed or burns fuel. */
@@ -58,7 +58,7 @@ export function findDutyLabels(tokens: Token[], rates: Rate[], claimed: Set<numb
   const labels: DutyLabel[] = [];
   for (const index of indexesWhere(
     tokens,
-    (token, at) => is(token, ...DUTIES) && !claimed.has(at),
+    (token, at) => isAny(token, DUTIES) && !claimed.has(at),
   )) {
     const duty = DUTIES.find((term) => is(tokens[index], term)) as Duty;
     const previous = labels[labels.length - 1];

@@ -1,6 +1,6 @@
 import { skip } from "./pairing";
 import { meaningOf, particularsOf, valueAs, type Claim } from "./particulars";
-import { is, linesOf, numberRun, type Token } from "./tokens";
+import { is, isAny, linesOf, numberRun, type Token } from "./tokens";
 import { ASIDE, type Particular, type Term } from "./vocabulary";
 
 /** Initials that name a particular only in a list, such as "G/B" or "L/B/D". */
@@ -49,7 +49,7 @@ function labelRun(tokens: Token[], first: number): number[] {
   for (let last = first; run.length < MAX_LIST_LENGTH;) {
     const joiner = skip(tokens, last + 1, 1, ...ASIDE);
     last = skip(tokens, joiner + 1, 1, "summer");
-    if (!is(tokens[joiner], ...JOINERS) || !isListable(tokens[last])) break;
+    if (!isAny(tokens[joiner], JOINERS) || !isListable(tokens[last])) break;
     run.push(last);
   }
   // Dashes and commas mostly part one item from the next, so they make a list only before a colon.

@@ -1,5 +1,5 @@
 import { bond, gapHas, indexesWhere, pairUp, skip, type Stretch } from "./pairing";
-import { is, linesOf, numberRun, readingWithin, type Token } from "./tokens";
+import { is, isAny, linesOf, numberRun, readingWithin, type Token } from "./tokens";
 import { BRACKETS, DUTIES, UNIT_TERMS, type Term, type Unit } from "./vocabulary";
 
 export const FUELS = ["ifo", "mgo", "otherFuel"] as const satisfies Term[];
@@ -21,7 +21,7 @@ export function isKnots(unit: Unit | null | undefined): boolean {
 }
 
 export function fuelOf(token: Token | undefined): Fuel | null {
-  return FUELS.find((fuel) => is(token, fuel)) ?? null;
+  return isAny(token, FUELS) ? (token?.terms[0] as Fuel) : null;
 }
 
 /** One number of a list, as a list of its own. */
@@ -103,7 +103,7 @@ function readRow(row: List[], columns: Token[]): List[] {
   const [first] = row;
   if (!first || row.some(({ numbers }) => numbers.length > 1)) return row;
   // Under "Laden  Ballast", a row is one list in that order.
-  if (columns.every((column) => is(column, ...DUTIES))) {
+  if (columns.every((column) => isAny(column, DUTIES))) {
     const numbers = row.map((list) => list.first);
     const isRow = row.length === columns.length && row.every(({ unit }) => unit === first.unit);
     return isRow ? [{ ...first, numbers, last: Math.max(...numbers) }] : row;
@@ -111,7 +111,7 @@ function readRow(row: List[], columns: Token[]): List[] {
   // A row for port has nothing under "Speed".
   const filled =
     row.length < columns.length ? columns.filter((column) => !is(column, "speed")) : columns;
-  if (filled.length !== row.length || filled.some((column) => is(column, ...DUTIES))) return row;
+  if (filled.length !== row.length || filled.some((column) => isAny(column, DUTIES))) return row;
   return row.map((list, place) => ({
     ...list,
     unit: list.unit ?? (is(filled[place], "speed") ? "knots" : "perDay"),

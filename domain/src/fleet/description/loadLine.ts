@@ -3,7 +3,7 @@ import { ask, choiceOf, combine, settle, type Finding, type Reading } from "./fi
 import { looksLikeYear, valueAs, type Claim } from "./particulars";
 import { measure } from "./measure";
 import { at, bond, indexesWhere, pairUp, skip, type Stretch } from "./pairing";
-import { is, type Token } from "./tokens";
+import { is, isAny, type Token } from "./tokens";
 import { claimUnlabelled } from "./unlabelled";
 import { SEASONS } from "./vocabulary";
 
@@ -16,7 +16,7 @@ interface LoadLine extends Stretch {
   season: "summer" | "other" | null;
 }
 
-const isSeason = (token: Token | undefined) => is(token, ...SEASONS);
+const isSeason = (token: Token | undefined) => isAny(token, SEASONS);
 const isLoad = ({ particular }: Claim) => particular === "dwt" || particular === "draft";
 
 /** The numbers beside a claimed one that give the same thing again: "58,328/56,810". */

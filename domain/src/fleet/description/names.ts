@@ -1,5 +1,5 @@
 import type { Span } from "./findings";
-import { is, type Token } from "./tokens";
+import { is, isAny, type Token } from "./tokens";
 import { DUTIES, SEASONS, type Term } from "./vocabulary";
 
 /** A ship's name, and the tokens from its "MV" to its last word. */
@@ -42,7 +42,7 @@ const TRAILING_FILLER = /^ (a|max)(?= *([\n\r,("”]|$))/i;
 
 function endsName(tokens: Token[], index: number): boolean {
   const token = tokens[index];
-  if (!token || is(token, ...ENDS_NAME) || AFTER_NAME.test(token.text)) return true;
+  if (!token || isAny(token, ENDS_NAME) || AFTER_NAME.test(token.text)) return true;
   const next = tokens[index + 1];
   if (is(token, "dash")) return next?.start !== token.end || is(next, "number");
   // "Ocean 7" is a name; "Ocean 58,328" and "Ocean 13 kn" are not.
@@ -53,7 +53,7 @@ function endsName(tokens: Token[], index: number): boolean {
       is(next, "slash", "on", "dwt", "times", "count")
     );
   }
-  return is(token, ...MAY_BE_LABELS) && leadsFigures(tokens, index);
+  return isAny(token, MAY_BE_LABELS) && leadsFigures(tokens, index);
 }
 
 /** Tells the "Tropical" of "Alfa tropical DWT 59,850" from that of "Star Tropical 58,328 DWT". */
@@ -62,7 +62,7 @@ function leadsFigures(tokens: Token[], index: number): boolean {
   if (is(next, "number")) return !is(second, "dwt", "built");
   return (
     is(next, "colon", "dwt", "draft", "idle", "working") ||
-    (is(next, "slash") && is(second, ...MAY_BE_LABELS))
+    (is(next, "slash") && isAny(second, MAY_BE_LABELS))
   );
 }
 
@@ -111,7 +111,7 @@ function announcedAt(tokens: Token[], index: number): number | null {
 export function findNames(source: string, tokens: Token[]): Naming[] {
   const names: Naming[] = [];
   for (let index = 0; index < tokens.length; index++) {
-    const from = announcedAt(tokens, index);
+    const from = is(tokens[index], "name", "ship") ? announcedAt(tokens, index) : null;
     const naming = from === null ? null : nameFrom(source, tokens, index, from);
     if (!naming) continue;
     names.push(naming);

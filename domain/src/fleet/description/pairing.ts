@@ -1,4 +1,4 @@
-import { is, type Token } from "./tokens";
+import { is, isAny, type Token } from "./tokens";
 import type { Term } from "./vocabulary";
 
 /** A stretch of tokens, by the indexes of its first and last. */
@@ -98,11 +98,11 @@ export function indexesWhere(
 /** The first index from `from`, going by `step`, whose token is none of `skipped`. */
 export function skip(tokens: Token[], from: number, step: 1 | -1, ...skipped: Term[]): number {
   let index = from;
-  while (Math.abs(index - from) < MAX_GAP && is(tokens[index], ...skipped)) index += step;
+  while (Math.abs(index - from) < MAX_GAP && isAny(tokens[index], skipped)) index += step;
   return index;
 }
 
 /** Whether any of the terms stands between two stretches. */
 export function gapHas(tokens: Token[], from: Stretch, to: Stretch, ...terms: Term[]): boolean {
-  return tokens.slice(from.last + 1, to.first).some((token) => is(token, ...terms));
+  return tokens.slice(from.last + 1, to.first).some((token) => isAny(token, terms));
 }

@@ -1,4 +1,4 @@
-import { readingWithin, type Token } from "./tokens";
+import { isAny, readingWithin, type Token } from "./tokens";
 import { PARTICULAR_TERMS, type Particular, type Unit } from "./vocabulary";
 
 /** A number that a label has claimed, by the indexes of their tokens. */
@@ -61,6 +61,7 @@ export function looksLikeYear(token: Token | undefined): boolean {
 }
 
 export function particularsOf(token: Token | undefined): Particular[] {
+  if (!isAny(token, PARTICULAR_TERMS)) return [];
   return (token?.terms ?? []).filter((term): term is Particular =>
     PARTICULAR_TERMS.includes(term as Particular),
   );

@@ -10,7 +10,7 @@ import {
   type List,
 } from "./lists";
 import { skip, type Stretch } from "./pairing";
-import { is, readingWithin, unitOf, type Token } from "./tokens";
+import { is, isAny, readingWithin, unitOf, type Token } from "./tokens";
 import { BRACKETS, DUTIES, type Term, type Unit } from "./vocabulary";
 
 /** A speed or a daily burn. It has several values when written as "13.5/13" or "24-26". */
@@ -59,7 +59,7 @@ function gapAfterSpeed({ tokens, list, previous }: Place): Token[] | null {
   if (previous?.kind !== "speed" || list.first - previous.last > 9) return null;
   const gap = tokens.slice(previous.last + 1, list.first);
   // Prose may put a word or two between them: "13 knots in good weather on 28 tonnes".
-  const strangers = gap.filter((token) => !is(token, ...SPEED_TO_BURN)).length;
+  const strangers = gap.filter((token) => !isAny(token, SPEED_TO_BURN)).length;
   return strangers === 0 || (strangers < 5 && list.unit && is(gap[gap.length - 1], "on"))
     ? gap
     : null;
@@ -107,7 +107,7 @@ function kindOfBare(place: Place): Kind {
   const after = tokens[skip(tokens, list.last + 1, 1, "open")];
   const isInPort =
     is(before, "port", "idle", "working") ||
-    (is(after, "idle", "working") && !is(before, ...DUTIES));
+    (is(after, "idle", "working") && !isAny(before, DUTIES));
   if (isInPort) return "burn";
   if (context.topics.length === 0) return null;
   if (context.topics.length === 1) return context.topics[0] === "speed" ? "speed" : "burn";
@@ -145,7 +145,7 @@ function kindOf(place: Place): Kind {
   if (plainKind) return plainKind;
 
   const unit = list.unit ?? (list.fuel ? "tonnes" : borrowedUnit(place));
-  const dutyFollows = is(tokens[skip(tokens, list.last + 1, 1, "open", ...FUELS)], ...DUTIES);
+  const dutyFollows = isAny(tokens[skip(tokens, list.last + 1, 1, "open", ...FUELS)], DUTIES);
   const isExpected = context.expectsRate || dutyFollows;
   if (isExpected && isPair(place, unit)) return "pair";
   if (isKnots(unit)) return "speed";

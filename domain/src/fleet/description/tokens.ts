@@ -29,7 +29,9 @@ function cut(text: string): Piece[] {
   PIECE.lastIndex = 0;
   for (let match = PIECE.exec(text); match; match = PIECE.exec(text)) {
     const piece = match[0].toLowerCase();
-    const plain = /^(--|\.\.)/.test(piece) ? "-" : piece === "’" ? "'" : piece;
+    // A row of dots or dashes leads from a label to its figure.
+    const isLeader = piece[1] === "-" || (piece[0] === "." && piece[1] === ".");
+    const plain = isLeader ? "-" : piece === "’" ? "'" : piece;
     pieces.push({ text: plain, start: match.index, end: PIECE.lastIndex });
   }
   return pieces;
@@ -71,15 +73,27 @@ function lookUp(pieces: Piece[], from: number): { terms: Term[]; last: number } 
   return found;
 }
 
+export function isAny(token: Token | undefined, terms: readonly Term[]): boolean {
+  if (token === undefined) return false;
+  // The parser's hottest loop: on Hermes a closure here costs more than the test itself.
+  for (let index = 0; index < token.terms.length; index++) {
+    if (terms.includes(token.terms[index] as Term)) return true;
+  }
+  return false;
+}
+
 export function is(token: Token | undefined, ...terms: Term[]): boolean {
-  return token !== undefined && token.terms.some((term) => terms.includes(term));
+  return isAny(token, terms);
 }
 
 export function unitOf(token: Token | undefined): Unit | null {
-  return (token?.terms.find((term) => UNIT_TERMS.includes(term as Unit)) as Unit) ?? null;
+  // Units come first in the vocabulary, and so among a token's terms.
+  return isAny(token, UNIT_TERMS) ? (token?.terms[0] as Unit) : null;
 }
 
 function readingsOf(digits: string): number[] {
+  // Most numbers have one plain reading, and this spares them the full reader.
+  if (/^\d{1,15}(\.\d\d?)?$/.test(digits)) return [Number(digits)];
   const read = digits.length <= 16 ? readNumber(digits, ".") : null;
   if (!read) return [];
   return read.ambiguous ? [read.value, readNumber(digits, ",")?.value ?? 0] : [read.value];
@@ -158,7 +172,7 @@ export function tokenize(text: string): Token[] {
 export function numberRun(tokens: Token[], first: number, ...joiners: Term[]): number[] {
   const run = is(tokens[first], "number") ? [first] : [];
   for (let index = first + 2; run.length > 0 && run.length < MAX_RUN; index += 2) {
-    if (!is(tokens[index - 1], ...joiners) || !is(tokens[index], "number")) break;
+    if (!isAny(tokens[index - 1], joiners) || !is(tokens[index], "number")) break;
     run.push(index);
   }
   return run;

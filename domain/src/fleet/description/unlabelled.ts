@@ -1,7 +1,7 @@
 import { looksLikeYear, valueAs, type Claim } from "./particulars";
 import { isKnots } from "./lists";
 import { indexesWhere, skip } from "./pairing";
-import { is, linesOf, type Token } from "./tokens";
+import { is, isAny, linesOf, type Token } from "./tokens";
 import { BRACKETS, SEASONS, type Term } from "./vocabulary";
 
 type Load = "dwt" | "draft";
@@ -22,8 +22,8 @@ const COLUMNS: Term[] = ["otherLength", "draft", "dwt", "otherTonnage", "tpc"];
 function isBesideSeason(tokens: Token[], index: number): boolean {
   const after = tokens[skip(tokens, index + 1, 1, "open")];
   return (
-    is(after, ...SEASONS) ||
-    is(tokens[skip(tokens, index - 1, -1, "colon", "dash", "close")], ...SEASONS)
+    isAny(after, SEASONS) ||
+    isAny(tokens[skip(tokens, index - 1, -1, "colon", "dash", "close")], SEASONS)
   );
 }
 
@@ -62,7 +62,7 @@ function claimByPlace(tokens: Token[], claims: Claim[]): Claim[] {
     }
     const next = skip(tokens, index + 1, 1, ...DWT_TO_DRAFT);
     const isOn = is(tokens[next - 1], "on");
-    const isForSeason = is(tokens[next + 1], ...SEASONS);
+    const isForSeason = isAny(tokens[next + 1], SEASONS);
     const isRow = besideSeason && next === index + 1 && hasDecimals(next);
     const hasDraft =
       couldBe("draft", next) &&
@@ -78,7 +78,7 @@ function claimSummerRow(tokens: Token[]): Claim[] {
   let columns: number[] = [];
   for (const line of linesOf(tokens)) {
     const numbers = line.filter((index) => is(tokens[index], "number"));
-    const named = line.filter((index) => is(tokens[index], ...COLUMNS));
+    const named = line.filter((index) => isAny(tokens[index], COLUMNS));
     if (named.length > 1 && numbers.every((index) => index < (named[0] ?? 0))) columns = named;
     const label = line[0] ?? -1;
     if (!is(tokens[label], "summer") || named.length > 0 || numbers.length !== columns.length)
