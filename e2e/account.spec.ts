@@ -32,7 +32,7 @@ test("an invited member signs up without JavaScript, then in, and lands where th
   await page.keyboard.press("Enter");
 
   await button(page, "Continue").click();
-  await expect(shown(page, "Choose your role.")).toBeVisible();
+  await expect(shown(page, /^Choose your role/)).toBeVisible();
   await review(page, "first-profile");
   await fillIn(page, { Name: "Chartering desk" });
   await labelled(page, "Role").selectOption("broker");

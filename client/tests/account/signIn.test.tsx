@@ -1,4 +1,4 @@
-import { fireEvent, renderRouter, screen, waitFor } from "expo-router/testing-library";
+import { act, fireEvent, renderRouter, screen, waitFor } from "expo-router/testing-library";
 import { Slot } from "expo-router";
 import * as WebBrowser from "expo-web-browser";
 import { Text } from "react-native";
@@ -45,8 +45,10 @@ function launch(link: string | null = null) {
   renderRouter(routes, { initialUrl: link ? "/auth" : "/" });
 }
 
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole("button", { name }));
+async function press(name: string | RegExp) {
+  const target = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(target));
+}
 
 beforeEach(async () => {
   api.defaults.adapter = async (config) => {

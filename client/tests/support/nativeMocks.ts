@@ -41,3 +41,8 @@ jest.mock("socket.io-client", () => {
     Object.assign(io(url, { ...options, autoConnect: false }), { connect() {} });
   return { io: neverConnecting };
 });
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: require("react-native").View,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
