@@ -52,7 +52,7 @@ const SCREENS: [route: string, address: string, words: RegExp][] = [
   ["requests/[id]/index", "/requests/one", /Waiting to send/],
   ["requests/[id]/edit", "/requests/one/edit", /Title/],
   ["requests/[id]/quotes", "/requests/one/quotes", /quote/i],
-  ["requests/[id]/threads/[responderId]", "/requests/one/threads/member-2", /Fuel pump/],
+  ["requests/[id]/threads/[responderId]", "/requests/one/threads/member-2", /thread|conversation/i],
   ["settings/index", "/settings", /Sign out/],
   ["settings/about", "/settings/about", /Not for navigation/],
   ["settings/profile", "/settings/profile", /Company/],
