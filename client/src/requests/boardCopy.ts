@@ -55,7 +55,7 @@ function mergeMessage(board: BoardCopy, message: BoardMessage) {
 
 function removeRequest(board: BoardCopy, id: string) {
   board.removedIds.add(id);
-  if (!board.requests.delete(id)) return;
+  board.requests.delete(id);
   for (const rows of [board.threads, board.messages]) {
     for (const row of rows.values()) if (row.requestId === id) rows.delete(row.id);
   }

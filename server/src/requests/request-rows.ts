@@ -8,14 +8,13 @@ import { memberRoom } from "../sockets/rooms";
 import type { Change } from "./change";
 import { namesOf } from "./names";
 import { BOARD_ROOM, members, requestRoom } from "./rooms";
+import { type Signature, signatureOf } from "./signature";
 import { hiddenFrom, noBlock } from "./visibility";
 
 export type RequestRow = Tables["requests"];
 
-type PostColumns = Pick<
-  RequestRow,
-  "status" | "type" | "region" | "portId" | "due" | "searchText" | "post"
->;
+type PostColumns = Signature &
+  Pick<RequestRow, "status" | "type" | "region" | "portId" | "due" | "searchText" | "post">;
 
 export async function portNameOf(
   db: Database,
@@ -26,25 +25,38 @@ export async function portNameOf(
 
 export function columnsOf(post: RequestPost, portName: string | undefined): PostColumns {
   const { status, type, region, portId } = post;
+  const text = searchText(post, portName);
   return {
+    ...signatureOf([text]),
     status,
     type,
     region,
     portId,
     due: dueKey(post),
-    searchText: searchText(post, portName),
+    searchText: text,
     post: JSON.stringify(post),
   };
 }
 
-export function postIn(row: RequestRow): RequestPost {
+/** What a view of a request is made from. */
+export const VIEW_COLUMNS = [
+  "post",
+  "authorId",
+  "responderCount",
+  "createdAt",
+  "position",
+  "revision",
+  "version",
+] as const;
+
+export function postIn(row: Pick<RequestRow, "post">): RequestPost {
   return JSON.parse(row.post) as RequestPost;
 }
 
 /** The rows as this member may see them. */
 export async function viewRequests(
   db: Database,
-  rows: RequestRow[],
+  rows: Pick<RequestRow, (typeof VIEW_COLUMNS)[number]>[],
   memberId: string,
 ): Promise<BoardRequest[]> {
   const nameOf = await namesOf(

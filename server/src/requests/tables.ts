@@ -2,6 +2,7 @@ import type { Report } from "@maritime/domain/requests/report";
 import type { RequestStatus } from "@maritime/domain/requests/request";
 import type { BoardMessage } from "@maritime/domain/requests/wire";
 import type { ColumnDefinitionBuilder, Migration } from "kysely";
+import { type Signature, SIGNATURE_COLUMNS } from "./signature";
 
 declare module "../database/tables" {
   interface Tables {
@@ -9,7 +10,7 @@ declare module "../database/tables" {
     boardCounter: { id: number; revision: number };
     /** Every revision issued, by which a device learns that a backup was restored. */
     boardRevisions: { revision: number };
-    requests: {
+    requests: Signature & {
       id: string;
       authorId: string;
       position: number;
@@ -53,14 +54,18 @@ declare module "../database/tables" {
 const key = (column: ColumnDefinitionBuilder) => column.primaryKey();
 const required = (column: ColumnDefinitionBuilder) => column.notNull();
 
+/** Carried by the indexes that order the board, so that a filter rejects rows without reading them. */
+const FILTERS = ["type", "region", ...SIGNATURE_COLUMNS];
+
 const INDEXES = {
   requestsByRevision: ["requests", "revision"],
   requestsByAuthor: ["requests", "authorId"],
-  requestsByPort: ["requests", "portId", "status", "position"],
-  requestsNewest: ["requests", "position"],
-  requestsSoonest: ["requests", "due", "position"],
-  requestsNewestByStatus: ["requests", "status", "position"],
-  requestsSoonestByStatus: ["requests", "status", "due", "position"],
+  requestsNewestByPort: ["requests", "portId", "status", "position"],
+  requestsSoonestByPort: ["requests", "portId", "status", "due", "position"],
+  requestsNewest: ["requests", "position", "status", ...FILTERS],
+  requestsSoonest: ["requests", "due", "position", "status", ...FILTERS],
+  requestsNewestByStatus: ["requests", "status", "position", ...FILTERS],
+  requestsSoonestByStatus: ["requests", "status", "due", "position", ...FILTERS],
   threadsByAuthor: ["threads", "authorId", "revision"],
   threadsByResponder: ["threads", "responderId", "revision"],
   messagesByThread: ["messages", "requestId", "responderId", "position"],
@@ -91,6 +96,9 @@ export const boardMigration: Migration = {
       .addColumn("due", "text", required)
       .addColumn("responderCount", "integer", required)
       .addColumn("createdAt", "text", required)
+      .$call((table) =>
+        SIGNATURE_COLUMNS.reduce((built, name) => built.addColumn(name, "bigint", required), table),
+      )
       .addColumn("searchText", "text", required)
       .addColumn("post", "text", required)
       .execute();
