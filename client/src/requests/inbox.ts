@@ -10,19 +10,40 @@ export interface InboxThread extends BoardThread {
 /** The member's threads by request, each list in the order in which its responders came. */
 export type Inbox = ReadonlyMap<string, readonly InboxThread[]>;
 
+/** A first reply can land just before the link drops, and its thread arrive only weeks later. */
+function threadsNotYetFetched({ requests, threads, messages }: BoardCopy, memberId: string) {
+  return [...messages.values()].flatMap<BoardThread>(({ requestId, responderId }) => {
+    const id = threadId(requestId, responderId);
+    const request = responderId === memberId && !threads.has(id) && requests.get(requestId);
+    if (!request) return [];
+    return {
+      id,
+      requestId,
+      responderId,
+      otherId: request.authorId,
+      otherName: request.authorName,
+      otherCompany: request.authorCompany,
+      otherIsDeleted: false,
+      readPosition: 0,
+      chosenQuoteId: null,
+      revision: 0,
+    };
+  });
+}
+
 export function buildInbox(
-  { threads, messages }: BoardCopy,
+  copy: BoardCopy,
   memberId: string,
   unsentReads: Record<string, number>,
 ): Inbox {
   const byId = new Map<string, InboxThread>();
-  for (const thread of threads.values()) {
+  for (const thread of [...copy.threads.values(), ...threadsNotYetFetched(copy, memberId)]) {
     const readPosition = Math.max(thread.readPosition, unsentReads[thread.id] ?? 0);
     byId.set(thread.id, { ...thread, readPosition, messages: [], unread: 0 });
   }
 
   const inbox = new Map<string, InboxThread[]>();
-  for (const message of [...messages.values()].sort((a, b) => a.position - b.position)) {
+  for (const message of [...copy.messages.values()].sort((a, b) => a.position - b.position)) {
     const thread = byId.get(threadId(message.requestId, message.responderId));
     if (!thread) continue;
     if (thread.messages.length === 0) {

@@ -63,7 +63,9 @@ test("after a restore, the member's own lost rows are found, and nobody else's",
 
 test("trimming keeps what the member wrote or answered", () => {
   const board = emptyBoard();
-  const theirs = ["answered", "old", "new"].map((id, at) => requestRow(id, at + 2, { authorId: "x" }));
+  const theirs = ["answered", "old", "new"].map((id, at) =>
+    requestRow(id, at + 2, { authorId: "x" }),
+  );
   const requests = [requestRow("own", 1), ...theirs];
   applyChanges(board, changesTo(9, { requests, threads: [threadRow("answered", 5)] }));
   trimBoard(board, "author", 1);
@@ -74,7 +76,19 @@ test("unread counts the other side's messages past the read mark, sent or not", 
   const board = emptyBoard();
   const messages = [2, 3, 4].map((revision) => messageRow("pump", revision));
   messages.push(messageRow("pump", 5, { senderId: "author" }));
-  applyChanges(board, changesTo(9, { threads: [threadRow("pump", 6, { readPosition: 2 })], messages }));
+  applyChanges(
+    board,
+    changesTo(9, { threads: [threadRow("pump", 6, { readPosition: 2 })], messages }),
+  );
   const unread = (reads = {}) => unreadIn(buildInbox(board, "author", reads).get("pump"));
   expect([unread(), unread({ "pump/supplier": 3 })]).toEqual([2, 1]);
+});
+
+test("a first reply that landed is shown before its thread is fetched", () => {
+  const board = emptyBoard();
+  applyChanges(board, changesTo(1, { requests: [requestRow("pump", 1)] }));
+  applyEvent(board, { name: "message:new", data: messageRow("pump", 2) });
+  expect(buildInbox(board, "supplier", {}).get("pump")).toMatchObject([
+    { otherName: "Superintendent", messages: [{ body: "In stock" }] },
+  ]);
 });

@@ -45,7 +45,10 @@ test("a board reads back whole, and a save writes only what changed", async () =
 test("a tab that lags behind does not overwrite a newer row", async () => {
   const { openTab } = device();
   const [ahead, behind] = [await openTab(), await openTab()];
-  applyChanges(ahead.copy, changesTo(2, { requests: [requestRow("pump", 2, { status: "closed" })] }));
+  applyChanges(
+    ahead.copy,
+    changesTo(2, { requests: [requestRow("pump", 2, { status: "closed" })] }),
+  );
   applyChanges(behind.copy, changesTo(1, { requests: [requestRow("pump", 1)] }));
   for (const tab of [ahead, behind, ahead]) await tab.save();
   expect((await openTab()).copy.requests.get("pump")?.status).toBe("closed");

@@ -30,6 +30,7 @@ export function threadRow(requestId: string, revision: number, fields: object = 
     otherId: "supplier",
     otherName: "Supplier",
     otherCompany: null,
+    otherIsDeleted: false,
     readPosition: 0,
     chosenQuoteId: null,
     revision,

@@ -39,6 +39,7 @@ export interface BoardThread extends Revised {
   otherId: string;
   otherName: string;
   otherCompany: string | null;
+  otherIsDeleted: boolean;
   /** The position of the last message that this member has read, on any device. */
   readPosition: number;
   chosenQuoteId: string | null;

@@ -4,7 +4,7 @@ import type { Database } from "../database/tables";
 import { Refused } from "../http/refused";
 import { changeBoard } from "./change";
 import { countAgainstLimit } from "./guards";
-import { isDeleted, namesOf } from "./names";
+import { nameOfMember, namesOf } from "./names";
 import { members } from "./rooms";
 
 export async function listBlocked(db: Database, memberId: string): Promise<BlockedMember[]> {
@@ -17,7 +17,7 @@ export async function listBlocked(db: Database, memberId: string): Promise<Block
     .execute();
   const ids = rows.map(({ blockedId }) => blockedId);
   const nameOf = await namesOf(db, ids);
-  return ids.map((id) => ({ id, ...nameOf(id) }));
+  return ids.map((id) => ({ id, name: nameOf(id).name, company: nameOf(id).company }));
 }
 
 /** Hides each member's requests and their threads from the other, or shows them again. */
@@ -33,7 +33,7 @@ export function setBlocked(
       throw new Refused(422, "OWN_ACCOUNT", "You cannot block yourself.");
     const isBlocked = (await listBlocked(db, blockerId)).some(({ id }) => id === blockedId);
     if (isBlocked === blocked) return;
-    if (blocked && (await isDeleted(db, blockedId))) {
+    if (blocked && (await nameOfMember(db, blockedId)).isDeleted) {
       throw new Refused(404, "MEMBER_NOT_FOUND", "There is no such member.");
     }
     await countAgainstLimit(change, context.settings, "blocks", blockerId);

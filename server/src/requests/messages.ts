@@ -6,7 +6,7 @@ import type { Database } from "../database/tables";
 import { Refused } from "../http/refused";
 import { type Change, changeBoard } from "./change";
 import { checkWords, countAgainstLimit, idTaken } from "./guards";
-import { isDeleted } from "./names";
+import { nameOfMember } from "./names";
 import type { Stored } from "./posts";
 import { announceRequest, type RequestRow, reviseRequest, visibleRequestRow } from "./request-rows";
 import {
@@ -116,7 +116,7 @@ export function sendMessage(
       request.authorId === senderId
         ? await threadForAuthor(change, request, post)
         : await threadForResponder(change, request, post, senderId);
-    if (await isDeleted(change.db, otherParty(thread, senderId))) {
+    if ((await nameOfMember(change.db, otherParty(thread, senderId))).isDeleted) {
       throw new Refused(422, "MEMBER_DELETED", "This member has deleted their account.");
     }
     if (chosenQuoteId) await chooseQuote(change, thread, chosenQuoteId);

@@ -7,6 +7,7 @@ const IDS_PER_QUERY = 1000;
 export interface Name {
   name: string;
   company: string | null;
+  isDeleted: boolean;
 }
 
 /** Looks up how these members appear on the board. The sign-in address is never part of it. */
@@ -22,17 +23,12 @@ export async function namesOf(db: Database, memberIds: string[]): Promise<(id: s
       .where("standing", "!=", "deleted")
       .execute();
     for (const { id, displayName, company } of rows) {
-      names.set(id, { name: displayName ?? NO_PROFILE_YET, company });
+      names.set(id, { name: displayName ?? NO_PROFILE_YET, company, isDeleted: false });
     }
   }
-  return (id) => names.get(id) ?? { name: DELETED_MEMBER, company: null };
+  return (id) => names.get(id) ?? { name: DELETED_MEMBER, company: null, isDeleted: true };
 }
 
-export async function isDeleted(db: Database, memberId: string): Promise<boolean> {
-  const member = await db
-    .selectFrom("members")
-    .select("standing")
-    .where("id", "=", memberId)
-    .executeTakeFirst();
-  return !member || member.standing === "deleted";
+export async function nameOfMember(db: Database, memberId: string): Promise<Name> {
+  return (await namesOf(db, [memberId]))(memberId);
 }

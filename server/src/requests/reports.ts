@@ -3,7 +3,7 @@ import type { Context } from "../context";
 import type { Database, Tables } from "../database/tables";
 import { Refused } from "../http/refused";
 import { countAgainstLimit } from "./guards";
-import { isDeleted, namesOf } from "./names";
+import { nameOfMember } from "./names";
 import { findRequestRow, postIn } from "./request-rows";
 import { findMessageRow } from "./thread-rows";
 
@@ -20,8 +20,8 @@ async function findReported(db: Database, reporterId: string, { targetType, targ
     if (!row || ![row.authorId, row.responderId].includes(reporterId)) return null;
     return { reportedId: row.senderId, excerpt: `${row.body}\n${row.quote ?? ""}`.trim() };
   }
-  if (await isDeleted(db, targetId)) return null;
-  const { name, company } = (await namesOf(db, [targetId]))(targetId);
+  const { name, company, isDeleted } = await nameOfMember(db, targetId);
+  if (isDeleted) return null;
   return { reportedId: targetId, excerpt: company ? `${name}, ${company}` : name };
 }
 

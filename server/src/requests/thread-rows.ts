@@ -33,7 +33,7 @@ export async function viewThreads(
   return rows.map((row) => {
     const { requestId, responderId, chosenQuoteId, revision } = row;
     const otherId = otherParty(row, memberId);
-    const { name, company } = nameOf(otherId);
+    const { name, company, isDeleted } = nameOf(otherId);
     return {
       id: threadId(requestId, responderId),
       requestId,
@@ -41,6 +41,7 @@ export async function viewThreads(
       otherId,
       otherName: name,
       otherCompany: company,
+      otherIsDeleted: isDeleted,
       readPosition: memberId === responderId ? row.responderRead : row.authorRead,
       chosenQuoteId,
       revision,

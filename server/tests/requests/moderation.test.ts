@@ -103,7 +103,7 @@ describeOnBothDatabases("moderation", (server) => {
     expect((await supplier.get(`/api/board?after=${cursor}`)).body).toMatchObject({
       requests: [{ id: answered.id, status: "closed", authorName: "Deleted member" }],
       removed: [{ id: unanswered.id }],
-      threads: [{ otherName: "Deleted member" }],
+      threads: [{ otherName: "Deleted member", otherIsDeleted: true }],
     });
     const stored = await server.db.selectFrom("requests").selectAll().execute();
     expect(JSON.stringify(stored)).not.toMatch(/leaver/i);

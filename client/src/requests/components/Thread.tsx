@@ -1,7 +1,7 @@
 import { STATUS_LABELS } from "@maritime/domain/requests/labels";
 import { type MessagePost } from "@maritime/domain/requests/message";
 import { standingQuote } from "@maritime/domain/requests/quotes";
-import { DELETED_MEMBER, threadId } from "@maritime/domain/requests/wire";
+import { threadId } from "@maritime/domain/requests/wire";
 import { router } from "expo-router";
 import { useState } from "react";
 import { KeyboardShrink } from "@/platform/keyboard";
@@ -41,7 +41,7 @@ export function Thread({ request, responderId }: { request: ShownRequest; respon
   const otherId = thread?.otherId ?? request.authorId;
   const name = thread?.otherName ?? request.authorName;
   const company = thread ? thread.otherCompany : request.authorCompany;
-  const isGone = name === DELETED_MEMBER;
+  const isGone = thread?.otherIsDeleted;
   const status = STATUS_LABELS[request.status].toLowerCase();
   const stopped = isGone
     ? "This member has deleted their account."
