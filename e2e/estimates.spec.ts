@@ -19,7 +19,7 @@ test("Acceptance 1: a new vessel is in the Estimator's picker, and fills in her 
   await button(page, "Add your first vessel").click();
   await fillIn(page, { Name: "Aurora", "Laden speed": 14, "Ballast speed": 15 });
   await button(page, "Save").click();
-  await expect(shown(page, "Stowage checks need her deadweight")).toBeVisible();
+  await expect(button(page, /^For stowage/)).toContainText("deadweight, constants and grain");
   await review(page, "vessel-bare");
 
   await page.goto("/estimates");

@@ -37,7 +37,7 @@ test("the vessel form refuses and warns at the field, and takes holds in ft³", 
   await expect(page.getByRole("heading", { name: "Borealis" })).toBeVisible();
   await expect(labelled(page, "Laden speed")).toContainText("12.5");
   await expect(labelled(page, "Constants")).toContainText("0");
-  await expect(shown(page, /Estimates and bunker plans need her IFO at sea/)).toBeVisible();
+  await expect(button(page, /^For estimates/)).toContainText("Add her IFO at sea");
 });
 
 test("the list searches and sorts, and a sister ship leaves out the IMO number", async ({

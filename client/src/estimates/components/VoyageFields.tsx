@@ -14,7 +14,7 @@ export function VoyageFields({ restored }: { restored: boolean }) {
   const askDistance = useLegHandover(restored);
   const [ecaNm, ecaBallastNm] = useWatch({ control, name: ["ecaNm", "ecaBallastNm"] });
   return (
-    <Section title="Voyage" footer="ECA miles and days are part of the whole, not added to it.">
+    <Section title="Voyage" footer="ECA miles and days are part of the totals.">
       <FieldFrame label="From Distance" controlWidth={170}>
         {(["ballast", "laden"] as const).map((condition) => (
           <Button

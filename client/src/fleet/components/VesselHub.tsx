@@ -18,6 +18,7 @@ import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
 import { Section } from "@/ui/Section";
 import { Tile, Tiles } from "@/ui/Tile";
+import { MissingFigures } from "./MissingFigures";
 import { VesselStarters } from "./VesselStarters";
 import { VesselWork } from "./VesselWork";
 
@@ -52,7 +53,10 @@ export function VesselHub({ id }: { id: string }) {
     >
       <ScrollBody>
         {inService ? (
-          <VesselStarters vessel={vessel} />
+          <>
+            <VesselStarters vessel={vessel} />
+            <MissingFigures vessel={vessel} />
+          </>
         ) : (
           <Notice
             status="warning"

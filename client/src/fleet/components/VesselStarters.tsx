@@ -1,11 +1,8 @@
-import { missingFor } from "@maritime/domain/fleet/readiness";
 import type { Vessel } from "@maritime/domain/fleet/vessel";
 import { router } from "expo-router";
 import { View } from "react-native";
-import { fieldsInWords } from "@/fleet/describe";
 import { EMBLEMS } from "@/ui/emblems";
 import { IconDisc } from "@/ui/Icon";
-import { Notice } from "@/ui/Notice";
 import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
 import { themed } from "@/ui/theme";
@@ -20,20 +17,9 @@ const STARTERS = [
   { tool: "distance", label: "Distance", path: "/distance" },
 ] as const;
 
-const NEEDS = [
-  { purpose: "voyage", needs: "Estimates and bunker plans need her" },
-  { purpose: "stowage", needs: "Stowage checks need her" },
-] as const;
-
-/** A button to start each tool on a vessel, and what she still lacks for which. */
+/** A button to start each tool on a vessel. */
 export function VesselStarters({ vessel }: { vessel: Vessel }) {
   const styles = useStyles();
-  const gaps = NEEDS.flatMap(({ purpose, needs }) => {
-    const missing = missingFor(purpose, vessel);
-    return missing.length > 0 ? [`${needs} ${fieldsInWords(missing)}.`] : [];
-  });
-  const addFigures = () => router.push(`/fleet/${vessel.id}/edit`);
-
   return (
     <Section bare title="Start with this vessel">
       <View style={styles.grid}>
@@ -51,9 +37,6 @@ export function VesselStarters({ vessel }: { vessel: Vessel }) {
           </Touch>
         ))}
       </View>
-      {gaps.length > 0 && (
-        <Notice action={{ label: "Add figures", onPress: addFigures }}>{gaps.join("\n")}</Notice>
-      )}
     </Section>
   );
 }
