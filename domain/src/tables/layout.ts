@@ -53,8 +53,7 @@ function tryLayout(sample: string, separator: string, isHeading: (cell: string) 
 
 /** Finds the separator and the row of headings: the pair under which most headings are known. */
 export function findLayout(text: string, isHeading: (cell: string) => boolean): Layout {
-  const start = text.search(/[^\s,;|]/);
-  const sample = text.slice(0, start + SAMPLE_CHARACTERS);
+  const sample = text.slice(0, SAMPLE_CHARACTERS);
   return SEPARATORS.map((separator) => tryLayout(sample, separator, isHeading)).reduce(
     (best, trial) => ((trial.known - best.known || trial.width - best.width) > 0 ? trial : best),
   );

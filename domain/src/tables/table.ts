@@ -47,6 +47,20 @@ function normalise(text: string): string {
     .replace(/^"?sep=."?(?=\n)/i, "");
 }
 
+const FILLED = /[^\s,;|]/;
+
+/** Cuts off the empty rows at both ends, of which a spreadsheet may save a million. */
+function trimEmptyRows(text: string): { text: string; linesBefore: number } {
+  const start = text.lastIndexOf("\n", text.search(FILLED)) + 1;
+  let last = text.length - 1;
+  while (last > start && "\n\t ,;|".includes(text.charAt(last))) last--;
+  const end = text.indexOf("\n", last);
+  return {
+    text: text.slice(start, end < 0 ? undefined : end),
+    linesBefore: text.slice(0, start).split("\n").length - 1,
+  };
+}
+
 /**
  * Reads a CSV file or pasted cells as spreadsheets save them: with any usual separator, titles
  * above the headings, and empty rows. Throws a `TableError` when the text cannot be read rightly.
@@ -55,7 +69,7 @@ export function readTable(source: string, { isHeading, maxRows }: TableOptions):
   if (source.includes("\0")) {
     throw new TableError("NOT_TEXT", `This is not UTF-8 text. ${SAVE_AS_CSV}`);
   }
-  const text = normalise(source);
+  const { text, linesBefore } = trimEmptyRows(normalise(source));
   if (!/[^\s,;|"]/.test(text)) {
     throw new TableError("EMPTY", "There is nothing to read: the file or text is empty.");
   }
@@ -66,7 +80,7 @@ export function readTable(source: string, { isHeading, maxRows }: TableOptions):
   if (badQuoteLine !== null) {
     throw new TableError(
       "BAD_QUOTES",
-      `Line ${badQuoteLine} has a quotation mark that does not enclose a whole cell. Remove it, or save the file again from your spreadsheet.`,
+      `Line ${linesBefore + badQuoteLine} has a quotation mark that does not enclose a whole cell. Remove it, or save the file again from your spreadsheet.`,
     );
   }
 
@@ -105,7 +119,7 @@ export function readTable(source: string, { isHeading, maxRows }: TableOptions):
     headings: fit(hasHeadings ? first : [], width),
     above: fit(rows[firstRow - 1]?.cells ?? [], width),
     rows: body.map(({ line, cells }) => ({
-      line,
+      line: linesBefore + line,
       cells: fit(cells, width),
       fault: faultOf(cells),
     })),

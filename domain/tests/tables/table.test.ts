@@ -25,8 +25,8 @@ describe("readTable", () => {
   });
 
   test("numbers rows by the line that they start on", () => {
-    const { rows } = read('Title\n\nName,Draft\n"Al\nfa",1\n\nBravo,2');
-    expect(rows.map(({ line }) => line)).toEqual([4, 7]);
+    const { rows } = read('\n,,\nTitle\n\nName,Draft\n"Al\nfa",1\n\nBravo,2');
+    expect(rows.map(({ line }) => line)).toEqual([6, 9]);
   });
 
   test("keeps unknown headings, and loses no row when there are none", () => {
