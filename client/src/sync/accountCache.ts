@@ -2,7 +2,7 @@ import { storage } from "@/platform/storage";
 import { type AccountCache, createCache } from "@/sync/engine/cache";
 import { deviceSync } from "./deviceSync";
 
-const NO_ACCOUNT_CACHE = createCache(storage, "", () => false);
+const NO_ACCOUNT_CACHE = createCache(storage, "", { opened: async () => {}, isOpen: () => false });
 
 /** The cache of this moment's account. Hold on to it across an await. */
 function bound(): AccountCache {

@@ -25,7 +25,6 @@ interface Choice {
 
 function conflictChoices(row: StoredRow, { mine, theirs, noun }: AttentionItem): Choice[] {
   if (!theirs) return [];
-  const { kind, id } = row;
   const keepMine: Choice = {
     label: "Keep mine",
     loses: !isLive(theirs.value)
@@ -38,12 +37,12 @@ function conflictChoices(row: StoredRow, { mine, theirs, noun }: AttentionItem):
     loses: isLive(mine) ? "What was changed on this device is lost." : undefined,
     run: (edits) => edits.discard(row),
   };
-  if (!mine || !isLive(mine) || !isLive(theirs.value) || !isCollection(kind)) {
+  if (!mine || !isLive(mine) || !isLive(theirs.value) || !isCollection(row.kind)) {
     return [keepMine, takeTheirs];
   }
   const keepBoth: Choice = {
     label: "Keep both",
-    run: (edits) => edits.keepBoth(kind, id, copyOfMine(mine, newId())),
+    run: (edits) => edits.keepBoth(row, copyOfMine(mine, newId())),
   };
   return [keepMine, takeTheirs, keepBoth];
 }

@@ -19,6 +19,7 @@ const TOOLS: Record<Collection | BoardKind, Tool> = {
   messages: "requests",
 };
 
+const EDITED_IN_A_SHEET = new Set<Tool>(["fleet", "voyages", "requests"]);
 const MAX_NAME = 80;
 
 export interface AttentionItem {
@@ -36,7 +37,16 @@ export function isCollection(kind: string): kind is Collection {
   return kind in COLLECTIONS;
 }
 
-export function describeItem({ kind, id, draft, server, problem }: Row): AttentionItem {
+function editRoute(kind: string, tool: Tool, value: Content): string {
+  if (kind === "messages") {
+    const thread = value.responderId ? `/threads/${value.responderId}` : "";
+    return `/requests/${value.requestId}${thread}`;
+  }
+  if (tool === "ports") return "/ports/liked";
+  return `/${tool}/${value.id}${EDITED_IN_A_SHEET.has(tool) ? "/edit" : ""}`;
+}
+
+export function describeItem({ kind, draft, server, problem }: Row): AttentionItem {
   const mine = draft?.value ?? null;
   const shown = mine ?? server?.value;
   const tool = isCollection(kind) || isBoardKind(kind) ? TOOLS[kind] : undefined;
@@ -49,7 +59,7 @@ export function describeItem({ kind, id, draft, server, problem }: Row): Attenti
       shown?.name || shown?.title || shown?.body || shown?.portId || `Untitled ${noun}`,
     ),
     tool,
-    href: tool && mine && kind !== "liked-order" ? `/${tool}/${mine.requestId ?? id}` : null,
+    href: tool && mine ? editRoute(kind, tool, mine) : null,
     mine,
     theirs: problem?.code === CONFLICT ? theirs : null,
   };

@@ -11,29 +11,40 @@ export interface AccountCache {
   removeMany(keys: string[]): Promise<void>;
 }
 
-/** It writes nothing once `isOpen` says no, so a late answer cannot undo a sign-out's clearing. */
+export interface CacheGate {
+  opened(): Promise<void>;
+  isOpen(): boolean;
+}
+
+/** It is empty and writes nothing while not open, so a late answer cannot undo a sign-out. */
 export function createCache(
   storage: KeyValueStorage,
   prefix: string,
-  isOpen: () => boolean,
+  gate: CacheGate,
 ): AccountCache {
+  async function ifOpen<Result>(work: () => Promise<Result>): Promise<Result | null> {
+    if (!gate.isOpen()) await gate.opened();
+    return gate.isOpen() ? work() : null;
+  }
+
   const cache: AccountCache = {
     get: async <Value>(key: string) =>
-      isOpen() ? (parseJson(await storage.get(prefix + key)) as Value | null) : null,
+      parseJson(await ifOpen(() => storage.get(prefix + key))) as Value | null,
     entries: async <Value>(start: string) =>
-      (isOpen() ? await storage.entries(prefix + start) : [])
+      ((await ifOpen(() => storage.entries(prefix + start))) ?? [])
         .map(([key, text]): [string, Value] => [key.slice(prefix.length), parseJson(text) as Value])
         .filter(([, value]) => value !== null),
     set: (key, value) => cache.setMany([[key, value]]),
     async setMany(entries) {
-      if (!isOpen()) return;
-      await storage.setMany(
-        entries.map(([key, value]) => [prefix + key, JSON.stringify(value ?? null)]),
+      await ifOpen(() =>
+        storage.setMany(
+          entries.map(([key, value]) => [prefix + key, JSON.stringify(value ?? null)]),
+        ),
       );
     },
     remove: (key) => cache.removeMany([key]),
     async removeMany(keys) {
-      if (isOpen()) await storage.removeMany(keys.map((key) => prefix + key));
+      await ifOpen(() => storage.removeMany(keys.map((key) => prefix + key)));
     },
   };
   return cache;

@@ -1,4 +1,5 @@
 import { type Collection, COLLECTIONS } from "@maritime/domain/records/collections";
+import { isSameJson } from "@maritime/domain/records/content";
 import { type Content, contentOf, MAX_RECORD_BYTES } from "@maritime/domain/records/wire";
 import { messageSchema } from "@maritime/domain/requests/message";
 import { requestSchema } from "@maritime/domain/requests/request";
@@ -22,6 +23,7 @@ export interface Save {
 class EditError extends Error {}
 
 const BOARD_SCHEMAS = { requests: requestSchema, messages: messageSchema };
+const CHANGED_MEANWHILE = "It has just been changed in another tab. Look at it again.";
 const MAY_HAVE_LANDED = "It is already on its way, so it can no longer be changed.";
 
 function utf8Length(text: string): number {
@@ -70,10 +72,11 @@ export class Edits {
     await this.apply([{ kind: "messages", id: value.id, apply }]);
   }
 
-  /** Withdraws a draft, or takes the other side of a conflict. */
-  async discard({ kind, id }: RowName): Promise<void> {
+  /** Withdraws the draft that the member was shown, or takes the other side of its conflict. */
+  async discard({ kind, id, draft: shown }: Pick<Row, "kind" | "id" | "draft">): Promise<void> {
     const apply = (row: Row) => {
       if (row.sent || !row.draft) throw new EditError(MAY_HAVE_LANDED);
+      if (!isSameJson(row.draft.value, shown?.value)) throw new EditError(CHANGED_MEANWHILE);
       return discarded(row);
     };
     await this.apply([{ kind, id, apply }]);
@@ -90,9 +93,9 @@ export class Edits {
   }
 
   /** Keeps the draft as a record of its own. The copy is stored first, so a crash loses neither. */
-  async keepBoth(kind: Collection, id: string, copy: Content): Promise<void> {
-    await this.save(kind, [{ value: copy, base: { version: null } }]);
-    await this.discard({ kind, id });
+  async keepBoth(shown: Row, copy: Content): Promise<void> {
+    await this.save(shown.kind as Collection, [{ value: copy, base: { version: null } }]);
+    await this.discard(shown);
   }
 
   /** Takes over another account's rows as new drafts. One that this account holds too is flagged. */

@@ -51,7 +51,11 @@ export class Engine {
     this.store = new RowStore(storage, tabs, this.keys, this.format, parts.onSetAside);
     this.index = this.store.index;
     this.views = new RecordViews(this.index);
-    this.cache = createCache(storage, this.keys.cache, () => this.isOpen);
+    // It waits for the load, which refuses storage of a newer format before anything touches it.
+    this.cache = createCache(storage, this.keys.cache, {
+      opened: () => this.load().catch(() => {}),
+      isOpen: () => this.isLoaded && this.isOpen,
+    });
     this.loop = new SyncLoop({
       index: this.index,
       exchange: new Exchange(this.store, parts.send, parts.landed),

@@ -69,7 +69,10 @@ export class Exchange {
   }
 
   async pull(limit: number): Promise<Pulled | Setback> {
-    const { cursor, newest } = await this.store.locked((writer) => writer.readMarks());
+    const { cursor, newest } = await this.store.locked(async (writer) => {
+      await writer.retrySetAside();
+      return writer.readMarks();
+    });
     const answer = await ask(this.send, changesCall(cursor, newest, limit), isChangesPage);
     if (answer.is === "refused") return { is: "turnedAway", refusal: answer.refusal };
     if (answer.is !== "accepted") return answer;

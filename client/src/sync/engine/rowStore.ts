@@ -24,8 +24,11 @@ export interface Writer {
   readMarks(): Promise<Marks>;
   writeMarks(marks: Marks): Promise<void>;
   reload(): Promise<void>;
+  /** Sets aside the unreadable rows that a full disk left in place. */
+  retrySetAside(): Promise<void>;
 }
 
+const reread = (name: RowName): RowChange => ({ ...name, apply: (row) => row });
 const textOrNull = (value: unknown) => (typeof value === "string" ? value : null);
 
 /**
@@ -35,6 +38,7 @@ const textOrNull = (value: unknown) => (typeof value === "string" ? value : null
 export class RowStore {
   readonly index = new RowIndex();
   private closed = false;
+  private unreadable: RowName[] = [];
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -69,8 +73,10 @@ export class RowStore {
   /** Follows what other tabs write. */
   followTabs(afterEach: (rows: Row[]) => void): () => void {
     return this.tabs.listen(this.keys.rows, (names) => {
-      const reread = (names as RowName[]).map((name) => ({ ...name, apply: (row: Row) => row }));
-      this.locked((writer) => writer.change(reread)).then(afterEach, () => {});
+      this.locked((writer) => writer.change((names as RowName[]).map(reread))).then(
+        afterEach,
+        () => {},
+      );
     });
   }
 
@@ -108,16 +114,21 @@ export class RowStore {
 
     reload: async () => {
       const found: Row[] = [];
-      const unreadable: [RowName, string][] = [];
+      this.unreadable = [];
       for (const [key, text] of await this.storage.entries(this.keys.rows)) {
         const name = rowNameIn(this.keys, key);
         const row = this.format.decode(name, text);
         if (row) found.push(row);
-        else unreadable.push([name, text]);
+        else this.unreadable.push(name);
       }
-      // On a full disk such a row stays where it is, and a change to it tries again.
-      for (const [name, text] of unreadable) await this.setAside(name, text).catch(() => {});
       this.index.put([...this.index.all().map(emptyRow), ...found]);
+      // A full disk must not keep the member from the other rows.
+      await this.writer.retrySetAside().catch(() => {});
+    },
+
+    retrySetAside: async () => {
+      if (this.unreadable.length > 0) await this.writer.change(this.unreadable.map(reread));
+      this.unreadable = [];
     },
   };
 
@@ -130,17 +141,15 @@ export class RowStore {
     const kept = rows.filter((row) => !isEmptyRow(row));
     const entries = kept.map((row): StorageEntry => [this.keyOf(row), this.format.encode(row)]);
     const gone = rows.filter(isEmptyRow).map((row) => this.keyOf(row));
+    // Told first, in case this tab closes just after the write. The others read under the lock.
+    const names = rows.map(({ kind, id }) => ({ kind, id }));
+    this.tabs.tell(this.keys.rows, names);
     try {
       if (entries.length > 0) await this.storage.setMany(entries);
       if (gone.length > 0) await this.storage.removeMany(gone);
     } catch (error) {
-      await this.showWhatWasWritten(rows).catch(() => {});
+      await this.showWhatWasWritten(names).catch(() => {});
       throw error;
-    } finally {
-      this.tabs.tell(
-        this.keys.rows,
-        rows.map(({ kind, id }) => ({ kind, id })),
-      );
     }
   }
 

@@ -4,8 +4,10 @@ import { type Content, counterOf } from "@maritime/domain/records/wire";
 import { type Row, shownValue } from "./row";
 import type { RowIndex } from "./rowIndex";
 
+/** Up to this many changes are moved into place one by one. More are quicker to sort afresh. */
+const MAX_SPLICES = 64;
+
 interface Entry<Item> {
-  id: string;
   source: Content;
   /** Undefined when this build's schema refuses it. */
   item: Item | undefined;
@@ -17,19 +19,11 @@ function recencyOf({ draft, server }: Row): number {
   return draft ? 2 ** 52 + draft.queue : counterOf(server?.version ?? null);
 }
 
-function mergeByRecency<Item>(a: Entry<Item>[], b: Entry<Item>[]): Entry<Item>[] {
-  const merged: Entry<Item>[] = [];
-  let at = 0;
-  for (const entry of a) {
-    for (let next = b[at]; next && next.recency > entry.recency; next = b[++at]) merged.push(next);
-    merged.push(entry);
-  }
-  return merged.concat(b.slice(at));
-}
-
 /** One collection, parsed on first use. An unchanged record stays the same object. */
 class CollectionView<Item> {
   private readonly entries = new Map<string, Entry<Item>>();
+  /** The entries that `items` shows, by id and in its order. */
+  private readonly listed = new Map<string, Entry<Item>>();
   private ordered: Entry<Item>[] = [];
   private items: readonly Item[] = [];
   private readonly stale: Set<string>;
@@ -51,20 +45,49 @@ class CollectionView<Item> {
 
   list(): readonly Item[] {
     if (this.stale.size === 0) return this.items;
-    const fresh = Array.from(this.stale).flatMap((id) => this.entry(id) ?? []);
-    this.ordered = mergeByRecency(
-      this.ordered.filter(({ id }) => !this.stale.has(id)),
-      fresh.sort((a, b) => b.recency - a.recency),
-    );
+    const items = this.stale.size > MAX_SPLICES ? this.sortAfresh() : this.spliceChanges();
     this.stale.clear();
-    const items = this.ordered.map(({ item }) => item).filter((item) => item !== undefined);
     const isSame =
       items.length === this.items.length && items.every((item, at) => item === this.items[at]);
     return isSame ? this.items : (this.items = items);
   }
 
   unreadableCount(): number {
-    return -this.list().length + this.ordered.length;
+    const { length } = this.list();
+    return this.entries.size - length;
+  }
+
+  private relist(id: string): Entry<Item> | undefined {
+    const entry = this.entry(id);
+    if (entry?.item === undefined) return void this.listed.delete(id);
+    this.listed.set(id, entry);
+    return entry;
+  }
+
+  private sortAfresh(): Item[] {
+    for (const id of this.stale) this.relist(id);
+    this.ordered = Array.from(this.listed.values()).sort((a, b) => b.recency - a.recency);
+    return this.ordered.map(({ item }) => item as Item);
+  }
+
+  private spliceChanges(): Item[] {
+    const { ordered } = this;
+    const items = this.items.slice();
+    for (const id of this.stale) {
+      const [before, after] = [this.listed.get(id), this.relist(id)];
+      if (before) {
+        const from = ordered.indexOf(before);
+        ordered.splice(from, 1);
+        items.splice(from, 1);
+      }
+      if (after) {
+        const older = ordered.findIndex(({ recency }) => recency < after.recency);
+        const to = older < 0 ? ordered.length : older;
+        ordered.splice(to, 0, after);
+        items.splice(to, 0, after.item as Item);
+      }
+    }
+    return items;
   }
 
   private entry(id: string): Entry<Item> | undefined {
@@ -76,7 +99,7 @@ class CollectionView<Item> {
       known && isSameJson(known.source, source)
         ? known.item
         : (COLLECTIONS[this.kind].schema.safeParse(source).data as Item | undefined);
-    const entry = { id, source, item, recency: recencyOf(row) };
+    const entry = { source, item, recency: recencyOf(row) };
     this.entries.set(id, entry);
     return entry;
   }

@@ -64,7 +64,8 @@ export async function changeMessage(message: MessagePost): Promise<void> {
 }
 
 export async function withdrawWrite(kind: BoardKind, id: string): Promise<void> {
-  await deviceSync.requireEngine().edits.discard({ kind, id });
+  const { edits, index } = deviceSync.requireEngine();
+  await edits.discard(index.get({ kind, id }) ?? { kind, id, draft: null });
 }
 
 export async function retryWrite(kind: BoardKind, id: string): Promise<void> {
