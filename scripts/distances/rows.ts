@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { CLOSED_BY_DEFAULT, isPassageId, PASSAGE_IDS } from "@maritime/domain/distance/passages";
 import type { RouteQuery } from "@maritime/domain/distance/seaRoute";
+import { plainDate } from "@maritime/domain/records/fields";
 import { decodeText } from "@maritime/domain/tables/decode";
 import { readTable } from "@maritime/domain/tables/table";
 import * as z from "zod";
@@ -37,7 +38,10 @@ const rowSchema = z.object({
   ends: z.enum(["", "port", "position"], "must be port or position").optional(),
   closed: passages,
   open: passages,
-  date: z.union([z.literal(""), z.iso.date()], "must be a day, as YYYY-MM-DD").optional(),
+  date: z
+    .string()
+    .refine((day) => day === "" || plainDate.safeParse(day).success, "must be a day, as YYYY-MM-DD")
+    .optional(),
 });
 
 function queryOf(row: z.output<typeof rowSchema>, today: string): RouteQuery {

@@ -6,9 +6,9 @@ import { gridSpot } from "@maritime/domain/distance/chart/pointSet";
 import { SeaMask } from "@maritime/domain/distance/chart/seaMask";
 import { catalogue } from "@maritime/domain/ports/catalogue";
 import { buildApproaches } from "./approaches";
-import { drawChannels, type Channels } from "./channels";
+import { checkChannels, drawChannels } from "./channels";
 import { CHART_FILE } from "./chartFile";
-import { Flood, stepKey } from "./flood";
+import { Flood } from "./flood";
 import { buildGraph } from "./graph";
 import { coastRunsOf, drawBarriers, findOpenWater } from "./openWater";
 import { readLand, readMappedWater } from "./sources";
@@ -20,26 +20,10 @@ function stage<Result>(name: string, run: () => Result): Result {
   return result;
 }
 
-/** A channel that starts ashore would lead nowhere, and a gate in open water could be passed by. */
-function checkChannels({ plain, gateSides }: Channels, mask: SeaMask): void {
-  const all = [...plain, ...gateSides];
-  const faults = all.flatMap((channel) => {
-    const isGated = gateSides.includes(channel);
-    const mouth = channel.turns.at(isGated ? -1 : 0)!;
-    const isShared = all.some(
-      (other) => other !== channel && other.turns.some((turn) => stepKey(turn) === stepKey(mouth)),
-    );
-    if (!isShared && !mask.has(gridSpot(...mouth))) return [`${channel.name} starts ashore`];
-    const isLeaky = isGated && mask.has(gridSpot(...channel.turns[0]!));
-    return isLeaky ? [`${channel.name} has its gate in open water`] : [];
-  });
-  if (faults.length > 0) throw new Error(faults.join("; "));
-}
-
 const water = stage("Mapped water", readMappedWater);
 const flood = new Flood();
 const drawn = stage("Channels", () => drawChannels(water, flood));
-const channels = [...drawn.plain, ...drawn.gateSides];
+const channels = [...drawn.through, ...drawn.inland, ...drawn.gateSides];
 const barriers = drawBarriers();
 const open = stage("Open water", () => {
   const points = channels.flatMap(({ turns }) => turns.map((turn) => gridSpot(...turn)));

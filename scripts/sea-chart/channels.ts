@@ -1,12 +1,14 @@
+import { gridSpot } from "@maritime/domain/distance/chart/pointSet";
+import type { SeaMask } from "@maritime/domain/distance/chart/seaMask";
 import { PASSAGE_IDS } from "@maritime/domain/distance/passages";
-import { CANALS, FAIRWAYS } from "./drawn/channels";
+import { CANALS, DREDGED_WAYS, RIVERS, STRAITS } from "./drawn/channels";
 import { GATES } from "./drawn/gates";
 import { readPoints } from "./drawn/points";
 import { mileCost, stepKey, type Flood, type Step } from "./flood";
 import { simplifyTrail } from "./simplify";
 import type { MappedWater } from "./sources";
 
-/** A fairway's point moves up to this many quarter minutes, to lie on the mapped water. */
+/** A traced channel's point moves up to this many quarter minutes, to lie on the mapped water. */
 const SNAP_STEPS = 5;
 
 export interface Channel {
@@ -17,7 +19,8 @@ export interface Channel {
 }
 
 export interface Channels {
-  plain: Channel[];
+  through: Channel[];
+  inland: Channel[];
   /** Two for each of PASSAGE_IDS, each starting at the gate. */
   gateSides: Channel[];
 }
@@ -62,16 +65,40 @@ export function drawChannels(water: MappedWater, flood: Flood): Channels {
     flood.clear().addSource(...to);
     return flood.trail(flood.spread(costOfMile, Infinity, isStart)!);
   };
+  const drawAll = (straightWays: typeof CANALS, tracedWays: typeof STRAITS) => [
+    ...Object.entries(straightWays).map(([name, text]) =>
+      drawChannel(name, stepsOf(text), straight),
+    ),
+    ...Object.entries(tracedWays).map(([name, text]) => {
+      const points = stepsOf(text).map((point) => snap(water, point));
+      return drawChannel(name, points, traced);
+    }),
+  ];
   return {
-    plain: [
-      ...Object.entries(CANALS).map(([name, text]) => drawChannel(name, stepsOf(text), straight)),
-      ...Object.entries(FAIRWAYS).map(([name, text]) => {
-        const points = stepsOf(text).map((point) => snap(water, point));
-        return drawChannel(name, points, traced);
-      }),
-    ],
+    through: drawAll(CANALS, STRAITS),
+    inland: drawAll(DREDGED_WAYS, RIVERS),
     gateSides: PASSAGE_IDS.flatMap((id) =>
       GATES[id].sides.map((side) => drawChannel(id, stepsOf(side), straight)),
     ),
   };
+}
+
+/** A channel whose mouth is ashore would lead nowhere, and a gate in open water could be skirted. */
+export function checkChannels({ through, inland, gateSides }: Channels, mask: SeaMask): void {
+  const all = [...through, ...inland, ...gateSides];
+  const faults: string[] = [];
+  const checkMouth = (channel: Channel, end: 0 | -1) => {
+    const mouth = channel.turns.at(end)!;
+    const isShared = all.some(
+      (other) => other !== channel && other.turns.some((turn) => stepKey(turn) === stepKey(mouth)),
+    );
+    if (isShared || mask.has(gridSpot(...mouth))) return;
+    faults.push(`${channel.name} ${end === 0 ? "starts" : "ends"} outside open water`);
+  };
+  for (const channel of [...through, ...inland]) checkMouth(channel, 0);
+  for (const channel of [...through, ...gateSides]) checkMouth(channel, -1);
+  for (const { name, turns } of gateSides) {
+    if (mask.has(gridSpot(...turns[0]!))) faults.push(`${name} has its gate in open water`);
+  }
+  if (faults.length > 0) throw new Error(faults.join("; "));
 }

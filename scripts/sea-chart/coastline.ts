@@ -7,7 +7,7 @@ import { CELL_STEPS } from "./openWater";
 import { simplify } from "./simplify";
 
 /** Waypoints stand this many cells further off the coast, where there is room. */
-const OFFING_CELLS = 2;
+const OFFING_CELLS = 3;
 const TOLERANCE_NM = 2.5;
 const NORTH = 3;
 
@@ -27,9 +27,13 @@ function isSpare(water: Bitmap, x: number, y: number): boolean {
 function standOff(open: Bitmap): Bitmap {
   const water = open.copy();
   for (let round = 0; round < OFFING_CELLS; round++) {
-    water.rim().forEach((x, y) => {
-      if (isSpare(water, x, y)) water.remove(x, y);
-    });
+    const rim = water.rim();
+    // Cells go by turns, like the squares of a chessboard, or one sweep would fill a whole fjord.
+    for (let turn = 0; turn < 4; turn++) {
+      rim.forEach((x, y) => {
+        if ((x & 1) + 2 * (y & 1) === turn && isSpare(water, x, y)) water.remove(x, y);
+      });
+    }
   }
   return water;
 }

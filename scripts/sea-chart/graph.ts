@@ -6,6 +6,7 @@ import { RADIANS, spotAt } from "@maritime/domain/distance/sphere";
 import type { Bitmap } from "./bitmap";
 import type { Channels } from "./channels";
 import { coastalRings } from "./coastline";
+import { ICE_LAT } from "./drawn/shoals";
 import { stepKey, type Step } from "./flood";
 import { landmarkTables } from "./landmarks";
 import { pruneLegs, sightLines, type Pair } from "./legs";
@@ -18,7 +19,7 @@ type GraphSections = Omit<ChartSections, `approach${string}` | `${string}Runs`>;
 /** Evenly spread waypoints for open ocean, where no coast is in sight. */
 function oceanLattice(mask: SeaMask, coastal: PointSet): Step[] {
   const lattice: Step[] = [];
-  for (let lat = -75, row = 0; lat < 88; lat += OCEAN_SPACING_DEGREES, row++) {
+  for (let lat = -75, row = 0; lat < ICE_LAT; lat += OCEAN_SPACING_DEGREES, row++) {
     const count = Math.ceil((360 * Math.cos(lat * RADIANS)) / OCEAN_SPACING_DEGREES);
     for (let index = 0; index < count; index++) {
       const lon = ((index + (row % 2) / 2 + 0.25) * 360) / count - 180;
@@ -65,7 +66,9 @@ export function buildGraph(open: Bitmap, mask: SeaMask, channels: Channels): Gra
   // The two sides of a gate share a place but not a waypoint.
   const gates = channels.gateSides.map(({ turns }) => steps.push(turns[0]!) - 1);
   const channelLegs = [
-    ...channels.plain.flatMap(({ turns }) => chain(turns.map(waypointAt))),
+    ...[...channels.through, ...channels.inland].flatMap(({ turns }) =>
+      chain(turns.map(waypointAt)),
+    ),
     ...channels.gateSides.flatMap(({ turns }, side) =>
       chain([gates[side]!, ...turns.slice(1).map(waypointAt)]),
     ),

@@ -14,6 +14,10 @@ import type { MappedWater } from "./sources";
 /** Quarter-minute steps along the side of a one-minute cell. */
 export const CELL_STEPS = STEPS_PER_DEGREE / CELLS_PER_DEGREE;
 
+const SEA_ROOM_CELLS = 2;
+/** The finer map has the sea between these latitudes. */
+const MAPPED_LATS = [-60, 80] as const;
+
 /** How many of a one-minute cell's quarter-minute cells pass a test. */
 export function countSteps(x: number, y: number, test: (x: number, y: number) => boolean): number {
   let count = 0;
@@ -62,6 +66,32 @@ function reachable(water: Bitmap, seeds: Outline): Bitmap {
   return reached;
 }
 
+/** Takes out the islets, reef tops and reclaimed land that only the finer map has. */
+function removeMappedLand(water: Bitmap, wet: Bitmap): void {
+  const isWet = (column: number, row: number) => wet.has(column, row);
+  water.forEach((x, y) => {
+    if (y < water.row(MAPPED_LATS[0]) || y > water.row(MAPPED_LATS[1])) return;
+    const [column, row] = [x * CELL_STEPS, y * CELL_STEPS];
+    if (isWet(column + 1, row + 1) && isWet(column + 2, row + 2)) return;
+    if (countSteps(x, y, isWet) <= CELL_STEPS ** 2 / 2) water.remove(x, y);
+  });
+}
+
+/** The water less its creeks and lagoons: every cell is part of a square of this many a side. */
+function withSeaRoom(water: Bitmap): Bitmap {
+  const roomy = water.copy();
+  const offsets = Array.from({ length: SEA_ROOM_CELLS ** 2 }, (_, index) => ({
+    dx: index % SEA_ROOM_CELLS,
+    dy: Math.floor(index / SEA_ROOM_CELLS),
+  }));
+  const isSquare = (x: number, y: number) =>
+    offsets.every(({ dx, dy }) => water.has(x + dx, y + dy));
+  water.rim().forEach((x, y) => {
+    if (!offsets.some(({ dx, dy }) => isSquare(x - dx, y - dy))) roomy.remove(x, y);
+  });
+  return roomy;
+}
+
 /** The water that ships cross freely: the seas, and every basin that a channel leads into. */
 export function findOpenWater(
   land: Bitmap,
@@ -71,6 +101,7 @@ export function findOpenWater(
 ): Bitmap {
   const water = new Bitmap(CELLS_PER_DEGREE);
   water.words.set(land.words.map((word, index) => ~(word | barriers.words[index]!)));
+  removeMappedLand(water, wet);
 
   const lakeCountry = new Bitmap(CELLS_PER_DEGREE);
   lakeCountry.addPolygon([readPoints(GREAT_LAKES)]);
@@ -78,7 +109,11 @@ export function findOpenWater(
     if (countSteps(x, y, (column, row) => wet.has(column, row)) === CELL_STEPS ** 2)
       water.add(x, y);
   });
-  return reachable(water, [...readPoints(SEAS), ...channelPoints]);
+
+  const roomy = withSeaRoom(water);
+  const rim = roomy.rim();
+  const basins = channelPoints.filter(([lon, lat]) => !rim.has(rim.column(lon!), rim.row(lat!)));
+  return reachable(roomy, [...readPoints(SEAS), ...basins]);
 }
 
 /** The bounds of the runs of tiles that are not wholly open water. */

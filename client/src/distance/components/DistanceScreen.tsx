@@ -71,11 +71,9 @@ export function DistanceScreen({ fromPortId, vesselId, leg, onUseInEstimate }: P
         <RouteFigures route={route} vessel={vessel} />
         <SeaMap pins={endPins(choice)} line={route.line} height={desk ? 300 : 220} />
       </Section>
-      <Section bare>
-        <Button kind="primary" label="Use in estimate" onPress={() => sendToEstimate(route)} />
-        {!leg && <Button label="Plan bunkers" onPress={planBunkers} />}
-      </Section>
+      <Button kind="primary" label="Use in estimate" onPress={() => sendToEstimate(route)} />
       <EcaWarnings route={route} />
+      {!leg && <Button label="Plan bunkers" onPress={planBunkers} />}
     </>
   ) : measuring.status === "incomplete" ? (
     <EmptyState message="Choose both ends to see the miles, the ECA miles and the route." />

@@ -7,7 +7,7 @@ import { PortPicker } from "@/ports/components/PortPicker";
 import { Button, Cluster } from "@/ui/Button";
 import { reasonOf } from "@/ui/dialog";
 import { Notice } from "@/ui/Notice";
-import { PositionSheet } from "./PositionSheet";
+import { PositionFields } from "./PositionFields";
 
 interface Props {
   label: string;
@@ -67,12 +67,12 @@ function PositionChoices({ onPick }: { onPick: (position: Position) => void }) {
           small
           icon="edit-location-alt"
           label="Type a position"
-          onPress={() => setTyping(true)}
+          onPress={() => setTyping(!typing)}
         />
         <Button small icon="my-location" label="My position" busy={locating} onPress={locate} />
       </Cluster>
       {failure && <Notice status="danger">{failure}</Notice>}
-      {typing && <PositionSheet onPick={onPick} onClose={() => setTyping(false)} />}
+      {typing && <PositionFields onPick={onPick} />}
     </>
   );
 }

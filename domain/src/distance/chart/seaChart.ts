@@ -27,8 +27,11 @@ export interface SeaChart {
   channels: ReadonlyMap<number, readonly number[]>;
   /** Two waypoints for each of PASSAGE_IDS. They share a place, and only the gate joins them. */
   gates: Int32Array;
-  /** One table for each side of each of MAJOR_PASSAGES, then those of other landmarks. */
-  landmarks: readonly Int32Array[];
+  /**
+   * Each waypoint's distances to the landmarks, side by side. The first landmarks are the two sides
+   * of each of MAJOR_PASSAGES.
+   */
+  landmarks: { count: number; table: Uint16Array };
   /** Trees of river and harbour approaches, each rooted in open water or on a channel. */
   approaches: PointSet;
   approachSteps: Int32Array;
@@ -68,6 +71,16 @@ function joinChannels(pairs: Int32Array): Map<number, number[]> {
   return channels;
 }
 
+/** Table by table compresses better; waypoint by waypoint is what the search reads. */
+function interleave(tables: Int32Array, size: number): SeaChart["landmarks"] {
+  const count = tables.length / size;
+  const table = new Uint16Array(tables.length);
+  for (let landmark = 0, read = 0; landmark < count; landmark++) {
+    for (let at = landmark, end = table.length; at < end; at += count) table[at] = tables[read++]!;
+  }
+  return { count, table };
+}
+
 /** Reads the bytes of data/sea-chart.bin. */
 export function readSeaChart(bytes: Uint8Array): SeaChart {
   const file = decodeChart(bytes);
@@ -82,9 +95,7 @@ export function readSeaChart(bytes: Uint8Array): SeaChart {
     legs: joinLegs(file, spots),
     channels: joinChannels(file.channelLegs),
     gates: file.gates,
-    landmarks: Array.from({ length: file.landmarkTables.length / size }, (_, table) =>
-      file.landmarkTables.subarray(table * size, (table + 1) * size),
-    ),
+    landmarks: interleave(file.landmarkTables, size),
     approaches: new PointSet(file.approachColumns, file.approachRows),
     approachSteps: file.approachSteps,
   };

@@ -11,10 +11,10 @@ export const BEYOND_REACH_NM = 0.75 * UNREACHED * TABLE_UNIT_NM;
  * is each landmark's distance to the goal.
  */
 function throughGates(chart: SeaChart, nearest: number[], closed: readonly PassageId[]) {
+  const { count, table } = chart.landmarks;
   const sides = MAJOR_PASSAGES.flatMap((id, index) =>
     (closed.includes(id) ? [] : [0, 1]).map((side) => ({
-      table: chart.landmarks[2 * index + side]!,
-      farTable: chart.landmarks[2 * index + 1 - side]!,
+      landmark: 2 * index + side,
       waypoint: chart.gates[2 * PASSAGE_IDS.indexOf(id) + side]!,
       rest: nearest[2 * index + 1 - side]!,
     })),
@@ -22,7 +22,8 @@ function throughGates(chart: SeaChart, nearest: number[], closed: readonly Passa
   for (let round = 1; round < sides.length / 2; round++) {
     for (const side of sides) {
       for (const next of sides) {
-        side.rest = Math.min(side.rest, side.farTable[next.waypoint]! + next.rest);
+        const fromFarSide = table[next.waypoint * count + (side.landmark ^ 1)]!;
+        side.rest = Math.min(side.rest, fromFarSide + next.rest);
       }
     }
   }
@@ -39,10 +40,15 @@ export function lowerBound(
   goals: readonly Boarding[],
   closed: readonly PassageId[],
 ): (waypoint: number) => number {
-  const { landmarks, spots } = chart;
+  const { spots } = chart;
+  const { count, table } = chart.landmarks;
   const extremes = (pick: (...values: number[]) => number, sign: number) =>
-    landmarks.map((table) =>
-      pick(...goals.map(({ waypoint, nm }) => table[waypoint]! + (sign * nm) / TABLE_UNIT_NM)),
+    Array.from({ length: count }, (_, landmark) =>
+      pick(
+        ...goals.map(
+          ({ waypoint, nm }) => table[waypoint * count + landmark]! + (sign * nm) / TABLE_UNIT_NM,
+        ),
+      ),
     );
   const nearest = extremes(Math.min, 1);
   const furthest = extremes(Math.max, -1);
@@ -52,16 +58,17 @@ export function lowerBound(
 
   return (waypoint) => {
     let least = (arcNm(spots[waypoint]!, goal) - goalSlackNm) / TABLE_UNIT_NM;
-    for (let landmark = 0, count = landmarks.length; landmark < count; landmark++) {
-      const here = landmarks[landmark]![waypoint]!;
+    const row = waypoint * count;
+    for (let landmark = 0; landmark < count; landmark++) {
+      const here = table[row + landmark]!;
       const ahead = nearest[landmark]! - here;
       const behind = here - furthest[landmark]!;
       if (ahead > least) least = ahead;
       if (behind > least) least = behind;
     }
-    for (let side = 0, count = gates.length; side < count; side++) {
+    for (let side = 0; side < gates.length; side++) {
       const gate = gates[side]!;
-      const through = gate.table[waypoint]! + gate.rest;
+      const through = table[row + gate.landmark]! + gate.rest;
       if (through < least) least = through;
     }
     return least * TABLE_UNIT_NM;

@@ -7,6 +7,21 @@ import { BEYOND_REACH_NM, lowerBound } from "./lowerBound";
 /** Marks a waypoint as done: no way to it can be shorter than this. */
 const SETTLED = -1;
 
+let workspace: { sailed: Float64Array; bounds: Float32Array; cameFrom: Int32Array } | undefined;
+
+/** The arrays are kept between searches: allocating them takes longer than most searches do. */
+function freshWorkspace(size: number) {
+  if (workspace?.sailed.length !== size) {
+    workspace = {
+      sailed: new Float64Array(size),
+      bounds: new Float32Array(size),
+      cameFrom: new Int32Array(size),
+    };
+  }
+  workspace.sailed.fill(Infinity);
+  return workspace;
+}
+
 export interface Constraints {
   closed: readonly PassageId[];
   /** The search gives up on ways that are longer than this. */
@@ -21,7 +36,6 @@ export function searchGraph(
   { closed, limitNm = Infinity }: Constraints,
 ): number[] | null {
   if (starts.length === 0 || goals.length === 0) return null;
-  const { size } = chart.waypoints;
   const { starts: firstLegs, ends, nm: legNm } = chart.legs;
   const boundFrom = lowerBound(chart, goals, closed);
   const lastMiles = new Map(goals.map(({ waypoint, nm }) => [waypoint, nm]));
@@ -30,9 +44,7 @@ export function searchGraph(
     if (closed.includes(PASSAGE_IDS[index >> 1]!)) shutSides.set(waypoint, chart.gates[index ^ 1]!);
   });
 
-  const sailed = new Float64Array(size).fill(Infinity);
-  const bounds = new Float32Array(size);
-  const cameFrom = new Int32Array(size);
+  const { sailed, bounds, cameFrom } = freshWorkspace(chart.waypoints.size);
   const queue = new FlatQueue<number>();
   const reach = (waypoint: number, nm: number, from: number) => {
     if (sailed[waypoint] === Infinity) bounds[waypoint] = boundFrom(waypoint);
