@@ -15,7 +15,7 @@ const path = z.string().transform((given) => resolve(given));
 
 /** Every setting, under the name of its environment variable. docs/settings.md describes them. */
 const schema = z.object({
-  PORT: whole(0, 65_535).default(3000),
+  PORT: whole(1, 65_535).default(3000),
   HOST: z.string().optional(),
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, error: "must be an address such as https://ships.example.com" })

@@ -18,5 +18,7 @@ export const serveCommand: AddCommands = (program) => {
         process.on(signal, () => (closing ??= server.close().then(() => process.exit())));
       }
       console.log(`Maritime Toolkit is at ${settings.PUBLIC_URL}`);
+      if (settings.SIGN_UP === "invitation")
+        console.log("New members need a link from the invite command.");
     });
 };
