@@ -1,29 +1,18 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import type { KeyValueStorage, StorageEntry } from "./keyValueStorage";
+import type { KeyValueStorage } from "./keyValueStorage";
+import { splitLongValues } from "./splitValues";
 
-async function getMany(keys: readonly string[]): Promise<(string | null)[]> {
-  if (keys.length === 0) return [];
-  const found = new Map(await AsyncStorage.multiGet(keys));
-  return keys.map((key) => found.get(key) ?? null);
-}
-
-export const storage: KeyValueStorage = {
-  get: (key) => AsyncStorage.getItem(key),
-  getMany,
-  async entries(prefix) {
-    const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
-    const values = await getMany(keys);
-    return keys
-      .map((key, index) => [key, values[index]])
-      .filter((entry): entry is StorageEntry => entry[1] != null);
+// AsyncStorage refuses an empty list, and Android answers in an order of its own.
+export const storage: KeyValueStorage = splitLongValues({
+  keys: () => AsyncStorage.getAllKeys(),
+  async getMany(keys) {
+    const found = new Map(keys.length > 0 ? await AsyncStorage.multiGet(keys) : []);
+    return keys.map((key) => found.get(key) ?? null);
   },
-  set: (key, value) => AsyncStorage.setItem(key, value),
-  // AsyncStorage refuses an empty list.
   async setMany(entries) {
     if (entries.length > 0) await AsyncStorage.multiSet(entries);
   },
-  remove: (key) => AsyncStorage.removeItem(key),
   async removeMany(keys) {
     if (keys.length > 0) await AsyncStorage.multiRemove(keys);
   },
-};
+});

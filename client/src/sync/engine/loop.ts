@@ -8,7 +8,7 @@ import { nameOf, type Row } from "./row";
 import { byQueue, type RowIndex } from "./rowIndex";
 
 export interface LinkState {
-  /** Whether the last call was answered by the server. Null until one has been made. */
+  /** Whether the last call was answered by the server. Null while that is in doubt. */
   online: boolean | null;
   /** Changes received, while a pull of several pages is under way. */
   progress: { done: number; total: number } | null;
@@ -70,9 +70,9 @@ export class SyncLoop {
     this.request();
   }
 
-  /** The system says that the link is gone. It can be wrong, so the next pull decides. */
+  /** The network or the socket has dropped. A pull decides whether the link is gone too. */
   doubtLink(): void {
-    this.report({ online: false });
+    if (this.link.online) this.report({ online: null });
     this.request();
   }
 

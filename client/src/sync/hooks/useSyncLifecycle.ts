@@ -1,10 +1,11 @@
 import { RECORDS_CHANGED } from "@maritime/domain/records/wire";
 import { useEffect } from "react";
 import { AppState } from "react-native";
+import { subscribe } from "valtio";
 import { watchNetwork } from "@/platform/network";
 import { useSession } from "@/session/hooks/useSession";
 import { deviceSync } from "@/sync/deviceSync";
-import { onSocketConnect, onSocketEvent, openSocket } from "@/sync/socket";
+import { onSocketConnect, onSocketEvent, openSocket, socketState } from "@/sync/socket";
 
 /** Holds the socket open while there is a token, and syncs whenever the link may have returned. */
 export function useSyncLifecycle(): void {
@@ -28,6 +29,7 @@ export function useSyncLifecycle(): void {
     });
     const stops = [
       () => foreground.remove(),
+      subscribe(socketState, () => socketState.connected || loop()?.doubtLink()),
       () => socket.close(),
       watchNetwork((hasNetwork) => (hasNetwork ? wake() : doubtLink())),
       onSocketConnect(() => loop()?.wake()),

@@ -16,6 +16,8 @@ export interface Act {
   saw: Set<number>;
   /** The app said "Saved". */
   isConfirmed: boolean;
+  /** The app said that, or that it failed. */
+  hasEnded: boolean;
   wasStored: boolean;
   hasLanded: boolean;
   /** The member discarded it, or the device's storage was damaged under it. */
@@ -49,6 +51,7 @@ export class Ledger {
       isDeletion,
       saw: new Set(seen ? [seen, ...this.act(seen).saw] : []),
       isConfirmed: false,
+      hasEnded: false,
       wasStored: false,
       hasLanded: false,
       isGivenUp: false,

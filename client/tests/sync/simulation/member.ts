@@ -189,8 +189,8 @@ export class Members {
 
   private confirm(act: Act, saving: Promise<unknown>): void {
     saving.then(
-      () => (act.isConfirmed = true),
-      () => {},
+      () => (act.isConfirmed = act.hasEnded = true),
+      () => (act.hasEnded = true),
     );
   }
 

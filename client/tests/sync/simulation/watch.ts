@@ -24,18 +24,18 @@ interface Debt {
   device: Device;
   record: string;
   stamp: number | null;
-  /** The last act before the restore. */
-  since: number;
+  /** The saves that were complete by then. Any other replaces the copy knowingly. */
+  done: Set<number>;
 }
 
 /** Checks the invariants that must hold at every moment, at each write to a device or the server. */
 export class Watch {
   violation: Violation | null = null;
-  debts: Debt[] = [];
   /** `<device>/<record>` for each draft that a refusal was aimed at. */
   readonly refused = new Set<string>();
   /** The text of each row that was damaged in storage. */
   readonly damaged: { device: Device; account: string; text: string }[] = [];
+  private owed: Debt[] = [];
   /** The server's rows as of the last request. */
   private held = new Map<string, Held>();
 
@@ -46,6 +46,12 @@ export class Watch {
   ) {
     world.onStored = (device, key, text) => this.onStored(device, key, text);
     world.onServed = (request, response, tab) => this.onServed(request, response, tab);
+  }
+
+  get debts(): Debt[] {
+    return this.owed.filter(({ device, record, done }) =>
+      this.ledger.of(record, device).every(({ stamp }) => done.has(stamp)),
+    );
   }
 
   require(holds: unknown, invariant: number, detail: string): void {
@@ -86,11 +92,12 @@ export class Watch {
   noteRestore(): void {
     this.ledger.hasRestored = true;
     this.reread();
-    const since = this.ledger.acts.length;
+    const ended = this.ledger.acts.filter(({ hasEnded }) => hasEnded);
+    const done = new Set(ended.map(({ stamp }) => stamp));
     for (const device of this.world.devices) {
       for (const account of this.accounts) {
         const owe = (kind: string, id: string, stamp: number | null) =>
-          this.debts.push({ device, record: recordKey(account, kind, id), stamp, since });
+          this.owed.push({ device, record: recordKey(account, kind, id), stamp, done });
         const rows = device.rows(account);
         for (const { kind, id, server, draft } of rows) {
           if (draft || !server || this.world.server.wasIssued(server.version)) continue;
@@ -109,7 +116,7 @@ export class Watch {
   }
 
   private payOff(isPaid: (debt: Debt) => boolean): void {
-    this.debts = this.debts.filter((debt) => !isPaid(debt));
+    this.owed = this.owed.filter((debt) => !isPaid(debt));
   }
 
   /** The member removed the copies: by signing out, or with the storage that held them. */
@@ -181,6 +188,12 @@ export class Watch {
       if (!stamp) continue;
       ledger.act(stamp).wasStored = true;
       this.require(ledger.act(stamp).record === record, 9, `save ${stamp} is held as ${record}`);
+    }
+    // An answer from before the restore has brought a later copy, which is owed in its place.
+    for (const debt of this.owed) {
+      const isSameRow = debt.device === device && debt.record === record && debt.stamp !== null;
+      const isLost = isSameRow && server && !this.world.server.wasIssued(server.version);
+      if (isLost) debt.stamp = stampOf(server.value);
     }
     if (!problem) return;
     this.payOff((debt) => debt.device === device && debt.record === record);
