@@ -5,6 +5,7 @@ import {
 } from "@maritime/domain/accounts/account";
 import type { Feature } from "../context";
 import { FEATURES } from "../features";
+import { streamJson } from "../http/json-stream";
 import { Refused } from "../http/refused";
 import { checkPassword, hashPassword, replacePassword } from "../sign-in/passwords";
 import { deleteAccount } from "./erase";
@@ -40,15 +41,19 @@ export const accountFeature: Feature = {
       },
     );
 
-    api.get("/account/export", { schema: { summary: "Export my data" } }, async ({ memberId }) => {
-      const data = {
-        exportedAt: new Date(clock()).toISOString(),
-        account: await loginOf(memberId),
-      };
-      for (const feature of FEATURES)
-        Object.assign(data, await feature.exportAccount?.(db, memberId));
-      return data;
-    });
+    api.get(
+      "/account/export",
+      { schema: { summary: "Export my data" } },
+      async ({ memberId }, reply) => {
+        const data = {
+          exportedAt: new Date(clock()).toISOString(),
+          account: await loginOf(memberId),
+        };
+        for (const feature of FEATURES)
+          Object.assign(data, await feature.exportAccount?.(db, memberId));
+        return streamJson(reply, data);
+      },
+    );
 
     api.put(
       "/account/password",

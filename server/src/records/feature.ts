@@ -1,5 +1,4 @@
 import { COLLECTIONS } from "@maritime/domain/records/collections";
-import type { FlatRecord } from "@maritime/domain/records/wire";
 import type { Feature } from "../context";
 import { listRecords } from "./read";
 import { recordRoutes } from "./routes";
@@ -8,14 +7,10 @@ import { advanceCounters } from "./write";
 export const recordsFeature: Feature = {
   routes: recordRoutes,
 
-  async exportAccount(db, memberId) {
-    const exported: Record<string, FlatRecord[]> = {};
-    for (const collection of Object.keys(COLLECTIONS)) {
-      const records: FlatRecord[] = (exported[collection] = []);
-      for await (const page of listRecords(db, memberId, collection)) records.push(...page);
-    }
-    return exported;
-  },
+  exportAccount: async (db, memberId) =>
+    Object.fromEntries(
+      Object.keys(COLLECTIONS).map((name) => [name, listRecords(db, memberId, name)]),
+    ),
 
   async eraseAccount(transaction, memberId) {
     // Waits for a write under way, and makes the next one wait until the account is gone.

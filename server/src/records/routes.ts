@@ -1,4 +1,3 @@
-import { Readable } from "node:stream";
 import { type Collection, COLLECTIONS } from "@maritime/domain/records/collections";
 import { isContent, isLive } from "@maritime/domain/records/content";
 import { recordId } from "@maritime/domain/records/fields";
@@ -13,6 +12,7 @@ import type { FastifyReply, FastifyRequest } from "fastify";
 import * as z from "zod";
 import type { Context } from "../context";
 import type { Api } from "../http/api";
+import { streamJson } from "../http/json-stream";
 import { Refused } from "../http/refused";
 import { createAnnouncer } from "./announce";
 import { readChanges } from "./changes";
@@ -48,15 +48,8 @@ async function prepareBody({ body, params }: FastifyRequest): Promise<void> {
   }
 }
 
-async function* asJsonArray(pages: AsyncIterable<FlatRecord[]>, includeDeleted: boolean) {
-  let separator = "[";
-  for await (const page of pages) {
-    const shown = includeDeleted ? page : page.filter(isLive);
-    if (shown.length === 0) continue;
-    yield separator + JSON.stringify(shown).slice(1, -1);
-    separator = ",";
-  }
-  yield separator === "[" ? "[]" : "]";
+async function* withoutDeleted(pages: AsyncIterable<FlatRecord[]>) {
+  for await (const page of pages) yield page.filter(isLive);
 }
 
 export function recordRoutes(api: Api, context: Context): void {
@@ -100,8 +93,8 @@ export function recordRoutes(api: Api, context: Context): void {
       `/${collection}`,
       { schema: { summary: `List every ${noun} of mine`, querystring: listQuery } },
       ({ memberId, query }, reply) => {
-        const text = asJsonArray(listRecords(db, memberId, collection), query.includeDeleted);
-        return reply.type("application/json").send(Readable.from(text, { objectMode: false }));
+        const pages = listRecords(db, memberId, collection);
+        return streamJson(reply, query.includeDeleted ? pages : withoutDeleted(pages));
       },
     );
 
