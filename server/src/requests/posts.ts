@@ -11,9 +11,9 @@ import {
   authorsView,
   columnsOf,
   findRequestRow,
+  newRequestRow,
   portNameOf,
   postIn,
-  type RequestRow,
   reviseRequest,
 } from "./request-rows";
 import { addNotice, threadsOn } from "./thread-rows";
@@ -32,16 +32,7 @@ async function insertRequest(
   checkWords(post);
   await countAgainstLimit(change, settings, "posts", authorId);
   const { db, revision, now } = change;
-  const row: RequestRow = {
-    ...columnsOf(post, await portNameOf(db, post)),
-    id: post.id,
-    authorId,
-    position: revision,
-    revision,
-    version: revision,
-    responderCount: 0,
-    createdAt: new Date(now).toISOString(),
-  };
+  const row = newRequestRow(post, await portNameOf(db, post), { authorId, revision, now });
   await db.insertInto("requests").values(row).execute();
   return { row: await announceRequest(change, "request:created", row), created: true };
 }

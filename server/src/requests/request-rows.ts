@@ -38,6 +38,23 @@ export function columnsOf(post: RequestPost, portName: string | undefined): Post
   };
 }
 
+export function newRequestRow(
+  post: RequestPost,
+  portName: string | undefined,
+  { authorId, revision, now }: { authorId: string; revision: number; now: number },
+): RequestRow {
+  return {
+    ...columnsOf(post, portName),
+    id: post.id,
+    authorId,
+    position: revision,
+    revision,
+    version: revision,
+    responderCount: 0,
+    createdAt: new Date(now).toISOString(),
+  };
+}
+
 /** What a view of a request is made from. */
 export const VIEW_COLUMNS = [
   "post",

@@ -119,6 +119,7 @@ export function BoardList() {
         )}
         onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y <= TOP_SLACK)}
         scrollEventThrottle={32}
+        maxToRenderPerBatch={3}
         onEndReached={pages.loadMore}
         ListEmptyComponent={<NoCards state={pages.state} />}
         ListFooterComponent={rows.length > 0 ? <ListEnd pages={pages} /> : null}

@@ -36,6 +36,12 @@ export function MessageList({ request, thread, messages, onChange, onReport }: P
   const chosenId = useChosenQuoteId(request.id);
   const standingId = standingQuote(messages)?.id;
   const [hidden, setHidden] = useState(Math.max(messages.length - MESSAGES_AT_A_TIME, 0));
+  // Opening the thread reads it, so where the unread part began is noted once.
+  const [firstUnreadId] = useState(
+    thread?.messages.find(
+      (each) => each.senderId !== memberId && each.position > thread.readPosition,
+    )?.id,
+  );
   const scroll = useRef<ScrollView>(null);
   const last = messages.at(-1);
   const following = useRef({ atEnd: true, lastId: last?.id }).current;
@@ -88,6 +94,11 @@ export function MessageList({ request, thread, messages, onChange, onReport }: P
                   {days[index]}
                 </Text>
               ) : null}
+              {id === firstUnreadId && index > 0 && (
+                <Text variant="label" tone="accent" style={styles.day}>
+                  New since you last looked
+                </Text>
+              )}
               <MessageBubble {...{ message, onChange, onReport }} isOwn={senderId === memberId}>
                 {quote && (
                   <QuoteCard

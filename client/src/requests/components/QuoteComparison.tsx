@@ -15,7 +15,7 @@ import type { ShownRequest } from "@/requests/shown";
 import { Badge } from "@/ui/Badge";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
-import { fixed } from "@/ui/format";
+import { counted, fixed } from "@/ui/format";
 import { ScrollBody } from "@/ui/layout";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
@@ -48,13 +48,14 @@ export function QuoteComparison({ request }: { request: ShownRequest }) {
   ];
 
   return (
-    <Screen title="Quotes" subtitle={request.title}>
+    <Screen title={counted(offers.length, "quote")} subtitle={request.title}>
       {offers.length === 0 ? (
         <EmptyState message="No quotes yet. Ask a responder for one in your thread." />
       ) : (
         <ScrollBody wide>
           <QuoteTable<(typeof offers)[number]>
             columns={offers}
+            figureLength={Math.max(...offers.map(({ quote }) => fixed(quote.price, 2).length))}
             heading={({ thread: { otherName, otherCompany } }) => (
               <>
                 <Text variant="rowTitle" numberOfLines={3}>

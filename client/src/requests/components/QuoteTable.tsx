@@ -3,8 +3,10 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { Text } from "@/ui/Text";
 import { themed } from "@/ui/theme";
 
-/** Three columns fit a phone. More scroll sideways. */
-const MIN_COLUMN_WIDTH = 118;
+/** Three columns fit a phone. More are wider, so that one is cut off and shows that they scroll. */
+const COLUMN_WIDTH = { fitting: 118, scrolling: 146 };
+const FIGURE_CHARACTER_WIDTH = 9.5;
+const CELL_PADDING = 10;
 
 type Cell<Column> = (column: Column) => ReactNode;
 
@@ -14,12 +16,16 @@ interface Props<Column> {
   /** A row for each label. The label is repeated in every cell, so it stays in view sideways. */
   rows: Record<string, Cell<Column>>;
   actions: Cell<Column>;
+  /** The length of the longest figure, which must not wrap. */
+  figureLength: number;
 }
 
 export function QuoteTable<Column extends { key: string }>(props: Props<Column>) {
-  const { columns, heading, rows, actions } = props;
+  const { columns, heading, rows, actions, figureLength } = props;
   const styles = useStyles();
-  const minWidth = MIN_COLUMN_WIDTH * useWindowDimensions().fontScale;
+  const usual = COLUMN_WIDTH[columns.length > 3 ? "scrolling" : "fitting"];
+  const needed = figureLength * FIGURE_CHARACTER_WIDTH + 2 * CELL_PADDING;
+  const minWidth = Math.max(usual, needed) * useWindowDimensions().fontScale;
 
   const line = (name: string, role: "columnheader" | "cell", draw: Cell<Column>) => (
     <View
@@ -62,7 +68,7 @@ const useStyles = themed((theme) => ({
   content: { flexGrow: 1 },
   row: { flexDirection: "row" },
   ruled: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: theme.separator },
-  cell: { flexGrow: 1, width: 0, alignItems: "flex-start", gap: 2, padding: 10 },
+  cell: { flexGrow: 1, width: 0, alignItems: "flex-start", gap: 2, padding: CELL_PADDING },
   divided: { borderLeftWidth: StyleSheet.hairlineWidth, borderColor: theme.separator },
   actions: { alignItems: "center", justifyContent: "flex-end" },
 }));

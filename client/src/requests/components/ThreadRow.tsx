@@ -32,7 +32,7 @@ export function ThreadRow({
 
   return (
     <Row
-      chevron
+      chevron={!thread?.unread}
       title={name}
       mark={<UnreadMark count={thread?.unread ?? 0} />}
       onPress={() => router.push(`/requests/${request.id}/threads/${responderId}`)}
