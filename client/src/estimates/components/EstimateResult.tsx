@@ -1,9 +1,10 @@
 import { calculateEstimate } from "@maritime/domain/estimates/result";
 import { estimateWarnings } from "@maritime/domain/estimates/warnings";
-import { memo } from "react";
+import { memo, useDeferredValue } from "react";
+import { useWatch } from "react-hook-form";
 import { ESTIMATE_FIELDS } from "@/estimates/labels";
 import { Lacks } from "@/fleet/calculations/Lacks";
-import { useLive } from "@/fleet/calculations/useLive";
+import { readLive } from "@/fleet/calculations/useLive";
 import { fixed } from "@/ui/format";
 import { Notice } from "@/ui/Notice";
 import { ValueRow } from "@/ui/Row";
@@ -14,14 +15,16 @@ import { Tile, Tiles } from "@/ui/Tile";
 const Line = memo(ValueRow);
 const Figure = memo(Tile);
 
+const toneOf = (pnl: number | null) => (pnl !== null && pnl < 0 ? "danger" : undefined);
+
 export function EstimateResult() {
-  const { value: estimate, faults } = useLive("estimates");
+  const typed = useWatch();
+  // The TCE is painted first, and the lines behind it straight after.
+  const settled = useDeferredValue(typed);
+  const { value: estimate, faults } = readLive("estimates", typed);
   const { result, lacks } = calculateEstimate(estimate);
   const { currency } = estimate;
-  const tone = result.pnl !== null && result.pnl < 0 ? "danger" : undefined;
   const split = `${fixed(result.ballastDays, 2)} ballast, ${fixed(result.ladenDays, 2)} laden`;
-  const fuel = (name: string, tonnes: number | null) =>
-    tonnes === null ? name : `${name}, ${fixed(tonnes, 2)} t`;
 
   return (
     <>
@@ -32,7 +35,7 @@ export function EstimateResult() {
             label="TCE"
             value={fixed(result.tcePerDay, 2)}
             unit={`${currency}/day`}
-            tone={tone}
+            tone={toneOf(result.pnl)}
             note={result.voyageDays === 0 ? "The voyage has no days." : undefined}
           />
           <Figure label="Voyage days" value={fixed(result.voyageDays, 2)} />
@@ -49,19 +52,30 @@ export function EstimateResult() {
           </Notice>
         ))}
       </Section>
-      <Section
-        title={`Profit and loss, ${currency}`}
-        footer="Hire, running costs and a weather allowance are not included."
-      >
-        <Line strong label="Revenue" value={fixed(result.revenue, 2)} />
-        <Line label="Commission" value={fixed(result.commission, 2)} />
-        <Line label={fuel("IFO", result.ifoT)} value={fixed(result.ifoCost, 2)} />
-        <Line label={fuel("MGO", result.mgoT)} value={fixed(result.mgoCost, 2)} />
-        <Line label="Port costs" value={fixed(result.portCosts, 2)} />
-        <Line label="Canal costs" value={fixed(result.canalCosts, 2)} />
-        <Line strong label="Voyage costs" value={fixed(result.voyageCosts, 2)} />
-        <Line strong label="P&L" value={fixed(result.pnl, 2)} tone={tone} />
-      </Section>
+      <ProfitAndLoss typed={settled} />
     </>
   );
 }
+
+const ProfitAndLoss = memo(function ProfitAndLoss({ typed }: { typed: unknown }) {
+  const estimate = readLive("estimates", typed).value;
+  const { result } = calculateEstimate(estimate);
+  const fuel = (name: string, tonnes: number | null) =>
+    tonnes === null ? name : `${name}, ${fixed(tonnes, 2)} t`;
+
+  return (
+    <Section
+      title={`Profit and loss, ${estimate.currency}`}
+      footer="Hire, running costs and a weather allowance are not included."
+    >
+      <Line strong label="Revenue" value={fixed(result.revenue, 2)} />
+      <Line label="Commission" value={fixed(result.commission, 2)} />
+      <Line label={fuel("IFO", result.ifoT)} value={fixed(result.ifoCost, 2)} />
+      <Line label={fuel("MGO", result.mgoT)} value={fixed(result.mgoCost, 2)} />
+      <Line label="Port costs" value={fixed(result.portCosts, 2)} />
+      <Line label="Canal costs" value={fixed(result.canalCosts, 2)} />
+      <Line strong label="Voyage costs" value={fixed(result.voyageCosts, 2)} />
+      <Line strong label="P&L" value={fixed(result.pnl, 2)} tone={toneOf(result.pnl)} />
+    </Section>
+  );
+});
