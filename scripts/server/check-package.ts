@@ -21,7 +21,7 @@ const environment = {
 };
 
 function run(cwd: string, program: string, ...words: string[]): string {
-  const env = { ...process.env, ...environment, JOBS: "max" };
+  const env = { ...process.env, ...environment, INIT_CWD: cwd, JOBS: "max" };
   return execFileSync(program, words, { cwd, env, encoding: "utf8" });
 }
 
