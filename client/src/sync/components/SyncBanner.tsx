@@ -72,10 +72,10 @@ export function SyncBanner() {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const status = useSyncStatus();
-  const { hasToken } = useSession();
+  const { hasToken, status: signIn } = useSession();
   const isOnAttention = usePathname() === "/attention";
   const lines = [linkLine(status, hasToken), isOnAttention ? null : attentionLine(status)];
-  if (!status.ready || !lines.some(Boolean)) return null;
+  if (!status.ready || signIn === "refused" || !lines.some(Boolean)) return null;
   return (
     <View role="status" aria-label="Sync" style={[styles.banner, { paddingBottom: bottom }]}>
       {lines.map((line) => line && <BannerLine key={line.icon} {...line} />)}
