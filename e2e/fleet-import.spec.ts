@@ -32,6 +32,9 @@ test("a spreadsheet is previewed, corrected, imported once, and exported back un
   await button(page, "Start again").click();
   await fillIn(page, { "Or paste cells": "Ship\tDWT\tLaden kts\nNORDLYS Ø\t\t13" });
   await button(page, "Preview").click();
+  await expect(button(page, "Import 1")).toBeVisible();
+  await page.reload();
+  await button(page, "Preview").click();
   await expect(shown(page, /^Laden speed: 13.5 → 13\skts$/)).toBeVisible();
   await button(page, "Import 1").click();
   await expect(shown(page, "2 vessels").first()).toBeVisible();
@@ -46,6 +49,8 @@ test("a spreadsheet is previewed, corrected, imported once, and exported back un
   await button(page, "Import a spreadsheet").click();
   await chooseFile(page, exported);
   await expect(shown(page, "Your fleet already has all of this.")).toBeVisible();
+  await button(page, "Start again").click();
+  await expect(labelled(page, "Or paste cells")).toHaveValue("");
 });
 
 test("a file that cannot be read rightly is refused with the cause and the cure", async ({

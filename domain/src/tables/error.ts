@@ -5,7 +5,8 @@ export type TableErrorCode =
   | "TOO_LARGE"
   | "TOO_MANY_ROWS"
   | "TOO_MANY_COLUMNS"
-  | "BAD_QUOTES";
+  | "BAD_QUOTES"
+  | "BAD_LAYOUT";
 
 /** A file that cannot be read as a table. The message gives the cause and the cure. */
 export class TableError extends Error {

@@ -7,7 +7,6 @@ import { guessColumns } from "../../src/fleet/import/headings";
 import { vesselsToSave } from "../../src/fleet/import/plan";
 import { previewImport, readFleetSheet } from "../../src/fleet/import/sheet";
 import { assignColumn } from "../../src/fleet/import/targets";
-import { nameKey } from "../../src/fleet/sameShip";
 import { vesselSchema, type Vessel } from "../../src/fleet/vessel";
 import { sampleVessel } from "./samples";
 
@@ -118,6 +117,24 @@ describe("headings", () => {
   });
 });
 
+describe("layouts", () => {
+  test("a column of pairs is two columns, unless a figure stands alone in it", () => {
+    const head = "Name;Speed B/L;G/B\nAlfa;14/13,5 kn;1.650.000 / 1.600.000 cbft\n";
+    expect(given(`${head}Bravo;n/a;`)).toEqual([
+      { name: "Alfa", ballastKts: 14, ladenKts: 13.5, grainCbm: 46723, baleCbm: 45307 },
+      { name: "Bravo" },
+    ]);
+    expect(given(`${head}Bravo;13;5000`)).toEqual([{ name: "Alfa" }, { name: "Bravo" }]);
+  });
+
+  test.each([
+    ["Name\tAlfa\tBravo\nDWT\t58328\t81600\nLaden kts\t13\t12\nBallast kts\t14\t13", /Transpose/],
+    ["Name   DWT     Laden kts\nAlfa   58328   13", /only one column/],
+  ])("%j is refused with its cure", (text, cure) => {
+    expect(() => readFleetSheet(text)).toThrow(cure);
+  });
+});
+
 describe("cells", () => {
   const cell = (heading: string, text: string) =>
     preview(`Name\tLaden kts\tBallast kts\t${heading}\nAlfa\t13\t14\t${text}`)[0]!;
@@ -198,6 +215,10 @@ describe("matching", () => {
       "REPEATED",
       "REQUIRED",
     ]);
+    expect(outcomes(`${HEAD}Delta,9176187,,12,13\nEcho,9176187,,12,14`)).toEqual([
+      "new",
+      "REPEATED",
+    ]);
     expect(outcomes(`${HEAD}Bravo,,,11,`, [bravo, { ...bravo, id: "c" }])).toEqual([
       "AMBIGUOUS_VESSEL",
     ]);
@@ -262,15 +283,9 @@ describe("properties", () => {
     );
   });
 
-  test("an export gives an empty account the same vessels", () => {
-    const distinct = fleet.map((vessels) =>
-      [...new Map(vessels.map((one) => [nameKey(one.name), one])).values()].map((one, place) => ({
-        ...one,
-        imo: IMOS[place] ?? null,
-      })),
-    );
+  test("an export gives an empty account the same vessels, namesakes and shared numbers too", () => {
     fc.assert(
-      fc.property(distinct, mark, (vessels, decimalMark) => {
+      fc.property(fleet, mark, (vessels, decimalMark) => {
         const again = imported(exportFleet(vessels, decimalMark), []);
         expect(again).toEqual(vessels.map((one) => ({ ...one, id: expect.any(String) })));
       }),
@@ -286,8 +301,8 @@ describe("properties", () => {
       { minLength: 1, maxLength: 5 },
     );
     fc.assert(
-      fc.property(clashing, clashing, (own, listed) => {
-        const csv = exportFleet(listed, ".");
+      fc.property(clashing, clashing, fc.constantFrom("Name", "Ship"), (own, listed, heading) => {
+        const csv = exportFleet(listed, ".").replace("Name", heading);
         const once = imported(
           csv,
           own.map((one, place) => ({ ...one, id: `own-${place}` })),

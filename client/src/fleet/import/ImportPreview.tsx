@@ -24,11 +24,13 @@ interface Props {
   source: string;
   sheet: FleetSheet;
   onChange: (sheet: FleetSheet) => void;
+  /** Every row is now in the fleet. */
+  onImported: () => void;
   onStartAgain: () => void;
 }
 
-export function ImportPreview({ source, sheet, onChange, onStartAgain }: Props) {
-  const { rows, saving, failure, save } = useImport(sheet);
+export function ImportPreview({ source, sheet, onChange, onImported, onStartAgain }: Props) {
+  const { rows, saving, failure, save } = useImport(sheet, onImported);
   const [wanted, setWanted] = useState<RowStatus | null>(null);
   const filter = wanted && rows[wanted].length > 0 ? wanted : null;
   const changes = rows.new.length + rows.update.length;

@@ -18,6 +18,9 @@ import { Screen } from "@/ui/Screen";
 import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
 
+/** The source that has no file name. */
+export const PASTED = "Pasted cells";
+
 interface Props {
   pasted: string;
   onPaste: (text: string) => void;
@@ -74,7 +77,7 @@ export function ImportSource({ pasted, onPaste, onRead }: Props) {
           <Button
             kind="primary"
             label="Preview"
-            onPress={() => show(() => onRead("Pasted cells", readFleetSheet(pasted)))}
+            onPress={() => show(() => onRead(PASTED, readFleetSheet(pasted)))}
           />
         ) : null}
       </ScrollBody>

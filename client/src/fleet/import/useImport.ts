@@ -17,7 +17,7 @@ export interface FleetImport {
   save: () => Promise<void>;
 }
 
-export function useImport(sheet: FleetSheet): FleetImport {
+export function useImport(sheet: FleetSheet, onImported: () => void): FleetImport {
   const fleet = useFleet();
   const [saving, setSaving] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
@@ -59,7 +59,10 @@ export function useImport(sheet: FleetSheet): FleetImport {
       await saveRecords("vessels", vessels);
       ids.clear();
       toast(`${counted(vessels.length, "vessel")} imported`);
-      if (leftOut === 0) goBack("/fleet");
+      if (leftOut === 0) {
+        onImported();
+        goBack("/fleet");
+      }
     } catch (error) {
       setFailure(reasonOf(error));
     }

@@ -16,9 +16,15 @@ function figureCell(value: number | null, mark: DecimalMark): string {
   return (readNumber(plain, ".")?.ambiguous ? `${plain}0` : plain).replace(".", mark);
 }
 
+const HEADINGS = (["name", "imo", ...FIGURE_NAMES] as const).map((key) => TARGETS[key].label);
+
+/** Whether a file has the headings of an export, where no ship takes more than one row. */
+export function isExport(headings: string[]): boolean {
+  return HEADINGS.every((heading, place) => headings[place] === heading);
+}
+
 /** The fleet as a CSV file that a spreadsheet with the given decimal mark opens directly. */
 export function exportFleet(fleet: readonly Vessel[], mark: DecimalMark): string {
-  const fields = (["name", "imo", ...FIGURE_NAMES] as const).map((key) => TARGETS[key].label);
   const data = fleet
     .filter(({ deletedAt }) => !deletedAt)
     .map((vessel) => [
@@ -26,7 +32,7 @@ export function exportFleet(fleet: readonly Vessel[], mark: DecimalMark): string
       vessel.imo ?? "",
       ...FIGURE_NAMES.map((figure) => figureCell(vessel[figure], mark)),
     ]);
-  const csv = Papa.unparse([fields, ...data], {
+  const csv = Papa.unparse([HEADINGS, ...data], {
     delimiter: mark === "," ? ";" : ",",
     // A name is always quoted, so that no other separator can start a cell inside it.
     quotes: [true],

@@ -1,5 +1,5 @@
 import type { Table } from "../../tables/table";
-import { is, tokenize, type Token } from "../description/tokens";
+import { is, isAny, tokenize, type Token } from "../description/tokens";
 import { BRACKETS, type Term } from "../description/vocabulary";
 import { overlaps, TARGETS, type Columns, type Target } from "./targets";
 
@@ -70,7 +70,7 @@ function spellOut(heading: string): string {
 function isNameHeading(heading: string, tokens: Token[]): boolean {
   const onlyNames = tokens.every(
     (token) =>
-      token.text === "s" || is(token, "name", "ship", "slash", "colon", "feet", ...BRACKETS),
+      token.text === "s" || isAny(token, ["name", "ship", "slash", "colon", "feet", ...BRACKETS]),
   );
   // A lone "MT" is a row of units.
   return (
@@ -84,7 +84,7 @@ function match(heading: string): Match | null {
 
   const spelt = spellOut(heading);
   const tokens = tokenize(spelt);
-  const has: Has = (...terms) => tokens.some((token) => is(token, ...terms));
+  const has: Has = (...terms) => tokens.some((token) => isAny(token, terms));
   if (has(...FOREIGN) || FOREIGN_WORDS.test(spelt) || (has("grain") && has("bale"))) return null;
   if (isNameHeading(heading, tokens)) return { target: "name", doubt: 1 };
 

@@ -1,5 +1,5 @@
 import { refusalFrom, type Refusal } from "../../records/refusal";
-import { VESSEL_FIGURES, type FigureName } from "../figures";
+import { FIGURE_NAMES, VESSEL_FIGURES, type FigureName } from "../figures";
 import { nameKey } from "../sameShip";
 import { vesselSchema, type Vessel } from "../vessel";
 import type { Given, ReadRow } from "./cells";
@@ -78,7 +78,10 @@ function apply(row: ReadRow, before: Vessel | undefined): PlannedRow {
     (field) => !before && given[field] === undefined,
   );
   if (missing.length > 0) {
-    const needs = missing.map((field) => `a ${labelOf(field).toLowerCase()}`).join(" and ");
+    const needs = missing
+      .map((field) => `a ${labelOf(field).toLowerCase()}`)
+      .join(" and ")
+      .replace(/ and (?=.* and )/, ", ");
     return refuse(row, "REQUIRED", `A new vessel needs ${needs}.`);
   }
 
@@ -94,12 +97,8 @@ function apply(row: ReadRow, before: Vessel | undefined): PlannedRow {
     : { line, given, status: "new", vessel };
 }
 
-/** Plans a row against the vessels that it could mean, and marks the one that it takes. */
-function planRow(row: ReadRow, candidates: Slot[], onNew: (slot: Slot) => void): PlannedRow {
-  const free = candidates.filter(({ line }) => line === null);
-  const earlier = free.length === 0 && candidates[0]?.line;
-  if (earlier) return refuseRepeat(row, earlier);
-  // Fleet allows two ships of one name or number, and an export of them must still come back.
+/** Plans a row against the vessels that it could mean, and gives the one that it takes. */
+function planRow(row: ReadRow, free: Slot[]): { plan: PlannedRow; slot?: Slot } {
   const named =
     free.length > 1
       ? free.filter(({ vessel }) => nameKey(vessel.name) === nameKey(row.given.name ?? ""))
@@ -108,56 +107,87 @@ function planRow(row: ReadRow, candidates: Slot[], onNew: (slot: Slot) => void):
     named.length === 1
       ? named[0]
       : named.find(({ vessel }) => changedFields(row.given, vessel).length === 0);
-  if (!slot && free.length > 0) {
-    return refuse(
-      row,
-      "AMBIGUOUS_VESSEL",
-      `${free.length} vessels in your fleet match this row. Give each its own IMO number in Fleet and in the file.`,
-    );
-  }
-
-  const planned = apply(row, slot?.vessel);
-  if (planned.status === "error") return planned;
-  if (slot) Object.assign(slot, { vessel: planned.vessel, line: row.line });
-  else onNew({ vessel: planned.vessel, line: row.line });
-  return planned;
+  if (slot || free.length === 0) return { plan: apply(row, slot?.vessel), slot };
+  const message = `${free.length} vessels in your fleet match this row. Give each its own IMO number in Fleet and in the file.`;
+  return { plan: refuse(row, "AMBIGUOUS_VESSEL", message) };
 }
+
+/** What tells which of two twins a row is: every field, blanks included; else name and number. */
+const LIKENESSES: ((ship: Given | Vessel) => string | null)[] = [
+  (ship) => [ship.imo, ...FIGURE_NAMES.map((figure) => ship[figure]), ship.name].join(),
+  ({ imo, name = "" }) => (imo ? imo + nameKey(name) : null),
+];
 
 /**
  * Says what each row would do to the fleet. Rows match by IMO number, then by name; a ship of the
  * same name with another IMO number is another ship. Deleted vessels are not matched.
+ *
+ * A ship given twice is a slip, unless `allowsTwins`: Fleet may hold two ships of one name or
+ * number, and an export of them must come back as two.
  */
-export function planImport(rows: ReadRow[], fleet: readonly Vessel[]): PlannedRow[] {
+export function planImport(
+  rows: ReadRow[],
+  fleet: readonly Vessel[],
+  allowsTwins: boolean,
+): PlannedRow[] {
   const slots: Slot[] = fleet
     .filter(({ deletedAt }) => !deletedAt)
     .map((vessel) => ({ vessel, line: null }));
-  const byImo = groupSlots(slots, ({ imo }) => imo);
   const planned = new Map<ReadRow, PlannedRow>();
   const unplanned = () => rows.filter((row) => !planned.has(row));
 
+  /** Plans a row, and gives the slot that it now speaks for. */
+  function match(row: ReadRow, candidates: Slot[]): Slot | undefined {
+    const free = candidates.filter(({ line }) => line === null);
+    const earlier = !allowsTwins && free.length === 0 && candidates[0]?.line;
+    const { plan, slot } = earlier ? { plan: refuseRepeat(row, earlier) } : planRow(row, free);
+    planned.set(row, plan);
+    if (plan.status === "error") return undefined;
+    return Object.assign(slot ?? {}, { vessel: plan.vessel, line: row.line });
+  }
+
   for (const row of rows) {
     const { line, given, refusal } = row;
-    const known = given.imo ? byImo.get(given.imo) : undefined;
     if (refusal) planned.set(row, { line, given, status: "error", refusal });
-    else if (known)
-      planned.set(
-        row,
-        planRow(row, known, () => undefined),
-      );
+  }
+  for (const keyOf of allowsTwins ? LIKENESSES : []) {
+    const alike = groupSlots(
+      slots.filter(({ line }) => line === null),
+      keyOf,
+    );
+    for (const row of unplanned()) {
+      const key = keyOf(row.given);
+      const same = key && alike.get(key)?.pop();
+      if (same) match(row, [same]);
+    }
+  }
+
+  const byImo = groupSlots(slots, ({ imo }) => imo);
+  for (const row of unplanned()) {
+    const known = row.given.imo && byImo.get(row.given.imo);
+    // A twin whose number is spoken for goes on to be matched by name.
+    if (known && (!allowsTwins || known.some(({ line }) => line === null))) match(row, known);
   }
 
   // Names are matched as the rows above have left them, since those may have renamed a ship.
   const byName = groupSlots(slots, ({ name }) => nameKey(name));
-  const addByName = (slot: Slot) => addTo(byName, nameKey(slot.vessel.name), slot);
-  const namesakes = ({ given }: ReadRow) => byName.get(nameKey(given.name ?? "")) ?? [];
   const firstLines = new Map<string | undefined, number>();
-  for (const row of unplanned().filter(({ given }) => given.imo)) {
-    const earlier = firstLines.get(row.given.imo);
-    const unnumbered = namesakes(row).filter(({ vessel }) => vessel.imo === null);
-    planned.set(row, earlier ? refuseRepeat(row, earlier) : planRow(row, unnumbered, addByName));
-    firstLines.set(row.given.imo, earlier ?? row.line);
+  function matchByName(row: ReadRow): void {
+    const { name = "", imo } = row.given;
+    const earlier = firstLines.get(imo);
+    if (earlier) return void planned.set(row, refuseRepeat(row, earlier));
+    if (imo && !allowsTwins) firstLines.set(imo, row.line);
+    const namesakes = byName.get(nameKey(name)) ?? [];
+    const slot = match(
+      row,
+      namesakes.filter(({ vessel }) => !(imo && vessel.imo)),
+    );
+    if (slot && !allowsTwins && !namesakes.includes(slot)) addTo(byName, nameKey(name), slot);
   }
-  for (const row of unplanned()) planned.set(row, planRow(row, namesakes(row), addByName));
+  unplanned()
+    .filter(({ given }) => given.imo)
+    .forEach(matchByName);
+  unplanned().forEach(matchByName);
   return rows.map((row) => planned.get(row) as PlannedRow);
 }
 

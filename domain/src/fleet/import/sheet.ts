@@ -3,12 +3,15 @@ import { TableError } from "../../tables/error";
 import { readTable, type Table } from "../../tables/table";
 import type { Vessel } from "../vessel";
 import { readRows } from "./cells";
+import { isExport } from "./export";
 import { guessColumns, isKnownHeading, joinHeadings } from "./headings";
+import { splitPairs } from "./pairs";
 import { planImport, type PlannedRow } from "./plan";
 import type { Columns } from "./targets";
 
 export const MAX_IMPORT_MB = 5;
 export const MAX_IMPORT_ROWS = 5000;
+const SAMPLE_ROWS = 40;
 
 /** A fleet list as it was read, with the settings that the user may correct. */
 export interface FleetSheet {
@@ -27,11 +30,29 @@ export function checkImportSize(bytes: number): void {
   );
 }
 
+/** Refuses the layouts that no choice of columns can mend. */
+function checkLayout({ headings, rows }: Table, columns: Columns): void {
+  if (headings.length === 1) {
+    throw new TableError(
+      "BAD_LAYOUT",
+      "This has only one column. Copy the cells from a spreadsheet, or put commas, semicolons or tabs between them. For a broker's text, use “Paste a description”.",
+    );
+  }
+  const countKnown = (targets: Columns) => targets.filter(Boolean).length;
+  const firstCells = rows.slice(0, SAMPLE_ROWS).map(({ cells }) => cells[0] ?? "");
+  if (countKnown(columns) <= 1 && countKnown(guessColumns(firstCells)) > 2) {
+    throw new TableError(
+      "BAD_LAYOUT",
+      "The headings run down the first column. Put one vessel on each row: copy the table, and paste it into a new sheet with “Transpose”.",
+    );
+  }
+}
+
 /** Reads a CSV file or pasted cells, and guesses its columns. Throws a `TableError`. */
 export function readFleetSheet(text: string): FleetSheet {
   checkImportSize(text.length);
-  const table = joinHeadings(
-    readTable(text, { isHeading: isKnownHeading, maxRows: MAX_IMPORT_ROWS }),
+  const table = splitPairs(
+    joinHeadings(readTable(text, { isHeading: isKnownHeading, maxRows: MAX_IMPORT_ROWS })),
   );
   if (table.rows.length === 0) {
     throw new TableError(
@@ -39,7 +60,9 @@ export function readFleetSheet(text: string): FleetSheet {
       "There are no vessels under the headings. Put one vessel on each row.",
     );
   }
-  return { table, columns: guessColumns(table.headings), mark: null };
+  const columns = guessColumns(table.headings);
+  checkLayout(table, columns);
+  return { table, columns, mark: null };
 }
 
 /** Whether any column says which vessel a row is about. */
@@ -51,5 +74,5 @@ export function previewImport(
   { table, columns, mark }: FleetSheet,
   fleet: readonly Vessel[],
 ): PlannedRow[] {
-  return planImport(readRows(table, columns, mark), fleet);
+  return planImport(readRows(table, columns, mark), fleet, isExport(table.headings));
 }
