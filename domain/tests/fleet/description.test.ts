@@ -67,6 +67,15 @@ describe("questions", () => {
     });
   });
 
+  test.each([
+    ["FULL: L 14 KN, B 15 KN\nECO: L 12 KN, B 13 KN", ["Full", 14], ["Eco", 12]],
+    ["L 12 KN, B 13 KN (ECO)\nL 14 KN, B 15 KN (FULL)", [null, 12], [null, 14]],
+    ["B 15 KN (ECO 13 KN)\nL 14 KN (ECO 12 KN)", [null, 14], ["Eco", 12]],
+  ])("full and eco are asked for, and neither takes the other's name: %j", (text, ...laden) => {
+    expect(filledIn(text)).toEqual({});
+    expect(choicesIn(text)?.[0]).toEqual(laden);
+  });
+
   test("working is preselected, and can be changed or left out", () => {
     const text = "PORT IDLE 2.5 / WORKING 4.5 MT";
     const portBurn = (answers: Paste["answers"]) => pasted(text, { answers }).values.ifoPortTpd;
@@ -132,6 +141,46 @@ describe("questions", () => {
   });
 });
 
+describe("lists of ships", () => {
+  const shipsIn = (text: string) =>
+    pasted(text).ships.map((_, ship) => {
+      const { name, dwt, loaM } = pasted(text, { ship }).values;
+      return [name, dwt, loaM];
+    });
+
+  test.each([
+    "Good day\n\nALFA ONE\nDWT 58,000\nLOA 190 M\n\nSUMMER SKY\nMALTA FLAG\nDWT 33,000",
+    "ALFA ONE\nLOA 190 M\nDWT 58,000\n------\nSUMMER SKY\nDWT 33,000",
+    "ALFA ONE\n58,000 DWT, LOA 190 M\nSUMMER SKY\n33,000 DWT",
+    "PACIFIC\n1) ALFA ONE - 58K DWT - LOA 190M\n\nATLANTIC\n2) SUMMER SKY - 33K DWT - OPEN 3 JAN",
+    "ALFA ONE 58,000 DWT, LOA 190 M\nMV SUMMER SKY 33,000 DWT",
+    "MV ALFA ONE 58K DWT\nMV SUMMER SKY 33,000 DWT\n\nMV ALFA ONE\n58,000 DWT, LOA 190 M",
+  ])("no figure goes to another ship: %j", (text) => {
+    expect(shipsIn(text)).toEqual([
+      ["ALFA ONE", 58000, 190],
+      ["SUMMER SKY", 33000, null],
+    ]);
+  });
+
+  test.each(["", "MV "])("each row of a table is a ship, after %j", (prefix) => {
+    const text = `VESSEL\tDWT\tLOA\n${prefix}ALFA\t58,000\t190\n${prefix}BRAVO\t33,000\t177`;
+    expect(shipsIn(text)).toEqual([
+      ["ALFA", 58000, 190],
+      ["BRAVO", 33000, 177],
+    ]);
+  });
+
+  test("paragraphs with no names are ships too, but one ship's second deadweight is not", () => {
+    expect(shipsIn("DWT 58,000\nLOA 190 M\n\nDWT 33,000")).toEqual([
+      ["", 58000, 190],
+      ["", 33000, null],
+    ]);
+    expect(shipsIn("MV ALFA\nDWT 58,000\nLOA 190 M\nDWT 41,000 ON 10 M")).toEqual([
+      ["ALFA", null, 190],
+    ]);
+  });
+});
+
 describe("a proposal", () => {
   test("quotes the words behind each value", () => {
     expect(pasted("MV ALFA 58,328 MT DWT, 14K ON 33MT (L) NDAS").words).toEqual({
@@ -185,7 +234,7 @@ describe("properties", () => {
 
   test("any text gives only figures that a vessel may have, each with words from that text", () => {
     const piece = fc.oneof(
-      fc.constantFrom(...listSpellings().map(([spelling]) => spelling)),
+      fc.constantFrom(...listSpellings().map(({ spelling }) => spelling)),
       fc.constantFrom("\n", "/", "13", "13.5", "28", "0.1", "190", "58,328", "72.360", "9074729"),
       fc.string({ unit: "binary", maxLength: 4 }),
     );

@@ -40,6 +40,14 @@ function settleSpace(all: Mention[], dwt: number | null): Reading {
   );
   const mentions = whole.length > 0 ? whole : all;
   const [only] = mentions;
+  if (dwt && whole.length === 0 && only?.readings.length === 1) {
+    const findings = all.flatMap(({ readings }) => readings);
+    const { label } = VESSEL_FIGURES[findings[0]?.figure ?? "grainCbm"];
+    return ask(
+      `${label} looks odd beside the deadweight. Is it the whole ship's?`,
+      findings.map((finding) => choiceOf(finding)),
+    );
+  }
   if (mentions.length === 1 && only?.readings[0] && only.readings[1]) {
     const [cbm, cbft] = [only.readings[0], only.readings[1]];
     return ask(`${VESSEL_FIGURES[cbm.figure].label}: in which unit is it given?`, [

@@ -10,6 +10,9 @@ const PROPORTIONS: [figure: FigureName, against: FigureName, min: number, max: n
   ["constantsT", "dwt", 0, 0.15],
 ];
 
+/** Draft over the cube root of deadweight is about 0.33. Under this it is a draft in ballast. */
+const MIN_DRAFT_TO_SIZE = 0.19;
+
 /** Figures that do not fit each other were misread or mistyped, so each is asked for instead. */
 export function crossCheck({ findings, questions }: Reading): Reading {
   const valueOf = (name: FigureName) => findings.find(({ figure }) => figure === name)?.value;
@@ -21,6 +24,8 @@ export function crossCheck({ findings, questions }: Reading): Reading {
     // Of two figures of one kind, either may be the wrong one.
     if (min > 0) doubted.set(against, figure);
   }
+  const fullness = (valueOf("summerDraftM") ?? NaN) / Math.cbrt(valueOf("dwt") ?? NaN);
+  if (fullness < MIN_DRAFT_TO_SIZE) doubted.set("summerDraftM", "dwt");
   const doubts = findings.flatMap((finding) => {
     const other = doubted.get(finding.figure);
     if (!other) return [];

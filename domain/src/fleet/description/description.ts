@@ -7,13 +7,11 @@ import { crossCheck } from "./crossCheck";
 import { findEntries } from "./entries";
 import { combine, cover, settle, type Finding, type Reading, type Span } from "./findings";
 import { readInPort } from "./inPort";
-import { claimNumbers } from "./labels";
 import { readLoadLine } from "./loadLine";
 import { measure } from "./measure";
-import { findNames, guessName, type Naming } from "./names";
-
 import { valueAs, type Claim } from "./particulars";
-import { numberRun, tokenize, type Token } from "./tokens";
+import { findPassages, type Passage } from "./ships";
+import { numberRun, type Token } from "./tokens";
 import type { Particular } from "./vocabulary";
 
 export const MAX_DESCRIPTION_LENGTH = 20_000;
@@ -62,7 +60,7 @@ function readSingle(
   const claimed = new Set(claims.map(({ number }) => number));
   // "Constants 200-250 mt" is a range, and both of its ends are offered.
   const withRange = (claim: Claim): Claim[] => {
-    const end = numberRun(tokens, claim.number, "slash", "dash")[1] ?? -1;
+    const end = numberRun(tokens, claim.number, ["slash", "dash"])[1] ?? -1;
     const isRange =
       particular === "constants" &&
       !tokens[claim.number]?.unit &&
@@ -74,8 +72,8 @@ function readSingle(
   return settle(own.map((claim) => measure(tokens, claim, figure).finding));
 }
 
-function describe(tokens: Token[], name: Quoted | null): Description {
-  const { claims, ...loadLine } = readLoadLine(tokens, claimNumbers(tokens));
+function describe({ name, tokens, claims }: Passage): Description {
+  const loadLine = readLoadLine(tokens, claims);
   const dwt = loadLine.findings.find(({ figure }) => figure === "dwt")?.value ?? null;
   const claimed = new Set(claims.flatMap(({ label, number }) => [label, number]));
   const sets = findEntries(tokens, claimed);
@@ -90,17 +88,6 @@ function describe(tokens: Token[], name: Quoted | null): Description {
     ]),
   );
   return { name, ...readImo(tokens, claims), ...reading };
-}
-
-/** Hides the names, since a ship may be called "Summer Sky" or "Port Alice". */
-function withoutNames(tokens: Token[], names: Naming[]): Token[] {
-  const hidden = [...tokens];
-  for (const { first, last } of names) {
-    for (let index = first; index <= last; index++) {
-      hidden[index] = { ...(tokens[index] as Token), text: "", terms: ["word"], readings: [] };
-    }
-  }
-  return hidden;
 }
 
 function hasFigures({ findings, questions, imo }: Description): boolean {
@@ -119,23 +106,11 @@ export function readDescriptions(source: string): Descriptions {
     const message = `This text has ${length} characters, and the limit is ${limit}. Paste only the vessel's description.`;
     return { ships: [], refusal: { code: "TOO_LONG", message } };
   }
-  const written = tokenize(source);
-  const names = findNames(source, written);
-  const tokens = withoutNames(written, names);
-  const quote = (naming: Naming | null | undefined) =>
-    naming ? { text: naming.text, start: naming.start, end: naming.end } : null;
+  const { whole, listed } = findPassages(source);
+  const ships = (listed.length > 1 ? listed : []).map(describe).filter(hasFigures);
+  if (ships.length > 1) return { ships, refusal: null };
 
-  const starts = names.filter(
-    ({ text }, place) => text.toLowerCase() !== names[place - 1]?.text.toLowerCase(),
-  );
-  const listed = (starts.length > 1 ? starts : [])
-    .map((naming, place) =>
-      describe(tokens.slice(naming.first, starts[place + 1]?.first), quote(naming)),
-    )
-    .filter(hasFigures);
-  if (listed.length > 1) return { ships: listed, refusal: null };
-
-  const only = describe(tokens, listed[0]?.name ?? quote(names[0] ?? guessName(source, written)));
+  const only = { ...describe(whole), ...(ships[0]?.name && { name: ships[0].name }) };
   return { ships: hasFigures(only) ? [only] : [], refusal: null };
 }
 

@@ -38,7 +38,7 @@ export function findDutyLabels(tokens: Token[], rates: Rate[], claimed: Set<numb
   function joined({ first, last, duties }: DutyLabel, duty: Duty, index: number): Duty[] | null {
     const before = duties[duties.length - 1];
     const adjoins = (...joiners: Term[]) =>
-      last === skip(tokens, index - 1, -1, ...BRACKETS, ...joiners);
+      last === skip(tokens, index - 1, -1, [...BRACKETS, ...joiners]);
     const isAlike = isInPort(before) === isInPort(duty);
     // "Port idle" and "idle in port" are both idle.
     if (isAlike && isGeneral(before) && adjoins("colon", "dash", "burn", "comma"))
@@ -48,7 +48,7 @@ export function findDutyLabels(tokens: Token[], rates: Rate[], claimed: Set<numb
     // In "13 kn laden / ballast 14 kn" each has a figure of its own.
     const haveOwnFigures = singles.has(first - 1) && singles.has(index + 1);
     const headsColumns =
-      adjoins("comma") && is(tokens[skip(tokens, index + 1, 1, "comma")], "newline");
+      adjoins("comma") && is(tokens[skip(tokens, index + 1, 1, ["comma"])], "newline");
     const isList = (adjoins("slash", "dash", "plus", "or") && !adjoins()) || headsColumns;
     return duties.length === 1 && OPPOSITES[duty] === before && isList && !haveOwnFigures
       ? [...duties, duty]

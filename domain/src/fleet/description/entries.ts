@@ -38,7 +38,7 @@ function burnDuties(tokens: Token[], set: RateSet, previous: RateSet | undefined
     previous?.duties.length === 1 &&
     previous.duties[0] === OPPOSITES[duty] &&
     !hasBurn(previous) &&
-    !gapHas(tokens, previous, set, "newline");
+    !gapHas(tokens, previous, set, ["newline"]);
   return isShared ? [...previous.duties, duty] : set.duties;
 }
 
@@ -54,7 +54,7 @@ function speedDuties(tokens: Token[], set: RateSet, next: RateSet | undefined): 
     next.duties[0] === OPPOSITES[duty] &&
     !hasSpeed(next) &&
     is(tokens[next.first - 1], "slash") &&
-    !gapHas(tokens, set, next, "newline");
+    !gapHas(tokens, set, next, ["newline"]);
   return isShared ? [duty, ...next.duties] : set.duties;
 }
 

@@ -38,10 +38,10 @@ const MAX_CHOICES = 8;
 export const NOTHING: Reading = { findings: [], questions: [] };
 
 export function cover(...spans: Span[]): Span {
-  return {
-    start: Math.min(...spans.map(({ start }) => start)),
-    end: Math.max(...spans.map(({ end }) => end)),
-  };
+  return spans.reduce(
+    (all, { start, end }) => ({ start: Math.min(all.start, start), end: Math.max(all.end, end) }),
+    { start: Infinity, end: 0 },
+  );
 }
 
 export function combine(readings: Reading[]): Reading {

@@ -1,5 +1,12 @@
 import { skip } from "./pairing";
-import { meaningOf, particularsOf, valueAs, type Claim } from "./particulars";
+import {
+  isLabel,
+  looksLikeYear,
+  meaningOf,
+  particularsOf,
+  valueAs,
+  type Claim,
+} from "./particulars";
 import { is, isAny, linesOf, numberRun, type Token } from "./tokens";
 import { ASIDE, type Particular, type Term } from "./vocabulary";
 
@@ -11,10 +18,11 @@ const INITIALS: Record<string, Particular[] | undefined> = {
   d: ["otherLength"],
 };
 
-const BETWEEN: Term[] = ["colon", "dash", ...ASIDE];
+const BETWEEN: Term[] = ["colon", "dash", "newline", ...ASIDE];
+const BEFORE_COLON: Term[] = ["word", ...ASIDE];
 
 function isListable(token: Token | undefined): boolean {
-  return is(token, "word") || particularsOf(token).length > 0 || !!INITIALS[token?.text ?? ""]?.[0];
+  return is(token, "word") || isLabel(token) || !!INITIALS[token?.text ?? ""]?.[0];
 }
 
 /** Gives each label of a list its number, if every one of them fits. */
@@ -47,16 +55,13 @@ const JOINERS: Term[] = ["slash", "times", "on", "dash", "comma"];
 function labelRun(tokens: Token[], first: number): number[] {
   const run = [first];
   for (let last = first; run.length < MAX_LIST_LENGTH;) {
-    const joiner = skip(tokens, last + 1, 1, ...ASIDE);
-    last = skip(tokens, joiner + 1, 1, "summer");
+    const joiner = skip(tokens, last + 1, 1, ASIDE);
+    last = skip(tokens, joiner + 1, 1, ["summer"]);
     if (!isAny(tokens[joiner], JOINERS) || !isListable(tokens[last])) break;
     run.push(last);
   }
   // Dashes and commas mostly part one item from the next, so they make a list only before a colon.
-  const endsInColon = is(
-    tokens[skip(tokens, (run[run.length - 1] ?? 0) + 1, 1, ...ASIDE)],
-    "colon",
-  );
+  const endsInColon = is(tokens[skip(tokens, (run[run.length - 1] ?? 0) + 1, 1, ASIDE)], "colon");
   const firstLoose = run.findIndex(
     (label) => label > first && is(tokens[label - 1], "dash", "comma"),
   );
@@ -65,9 +70,13 @@ function labelRun(tokens: Token[], first: number): number[] {
 
 /** "189.99/32.26 m LOA/beam". */
 function claimListBefore(tokens: Token[], labels: number[], taken: Set<number>): Claim[] | null {
-  const end = skip(tokens, (labels[0] ?? 0) - 1, -1, "open");
+  const end = skip(tokens, (labels[0] ?? 0) - 1, -1, ["open"]);
+  // In "2015 / 63,400 DWT / open Santos" the label is only its neighbour's.
+  const standsAlone = labels.slice(1).every((label) => is(tokens[label], "word"));
+  const isAfterYear = looksLikeYear(tokens[end - 2]);
+  if ((standsAlone || isAfterYear) && meaningOf(tokens, labels[0] ?? 0, end) === "dwt") return null;
   for (let count = labels.length; count > 1; count--) {
-    const numbers = numberRun(tokens, end - 2 * (count - 1), "slash", "times").slice(0, count);
+    const numbers = numberRun(tokens, end - 2 * (count - 1), ["slash", "times"]).slice(0, count);
     const isFree = numbers.length === count && !numbers.some((number) => taken.has(number));
     const leads = is(tokens[(labels[count - 1] ?? 0) + 1], "colon");
     const claims = isFree && !leads ? claimInOrder(tokens, labels.slice(0, count), numbers) : null;
@@ -79,15 +88,9 @@ function claimListBefore(tokens: Token[], labels: number[], taken: Set<number>):
 /** "GR/BL 72,360/70,557". */
 function claimListAfter(tokens: Token[], labels: number[]): Claim[] | null {
   const [first = 0, last = 0] = [labels[0], labels[labels.length - 1]];
-  const colon = skip(tokens, last + 1, 1, "word", ...ASIDE);
-  const start = skip(
-    tokens,
-    is(tokens[colon], "colon") ? colon : last + 1,
-    1,
-    ...BETWEEN,
-    "newline",
-  );
-  const numbers = numberRun(tokens, start, ...JOINERS).slice(0, labels.length);
+  const colon = skip(tokens, last + 1, 1, BEFORE_COLON);
+  const start = skip(tokens, is(tokens[colon], "colon") ? colon : last + 1, 1, BETWEEN);
+  const numbers = numberRun(tokens, start, JOINERS).slice(0, labels.length);
   const end = numbers[labels.length - 1];
   if (end === undefined) return null;
   // "190 m LOA / TPC 57.3 / 5 holds" only looks like a list: both of its ends belong elsewhere.
@@ -100,7 +103,8 @@ function claimListAfter(tokens: Token[], labels: number[]): Claim[] | null {
 export function claimLists(tokens: Token[], taken: Set<number>): Claim[] {
   const claims: Claim[] = [];
   for (let index = 0; index < tokens.length; index++) {
-    const labels = !taken.has(index) && isListable(tokens[index]) ? labelRun(tokens, index) : [];
+    if (!isListable(tokens[index]) || taken.has(index)) continue;
+    const labels = labelRun(tokens, index);
     if (labels.length < 2) continue;
     for (const claim of claimListBefore(tokens, labels, taken) ??
       claimListAfter(tokens, labels) ??
@@ -117,7 +121,7 @@ export function claimColumns(tokens: Token[], taken: Set<number>): Claim[] {
   let headings: number[] = [];
   return linesOf(tokens).flatMap((line) => {
     const numbers = line.filter((index) => is(tokens[index], "number"));
-    const labels = line.filter((index) => particularsOf(tokens[index]).length > 0);
+    const labels = line.filter((index) => isLabel(tokens[index]));
     const isRow =
       headings.length > 1 && labels.length === 0 && !numbers.some((index) => taken.has(index));
     // A row may start with a figure in the ship's name, or end with dates.

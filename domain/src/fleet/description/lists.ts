@@ -34,11 +34,12 @@ function couldBeRate(tokens: Token[], index: number): boolean {
   const token = tokens[index] as Token;
   if (!RATE_UNITS.includes(token.unit) || readingWithin(token, 0, MAX_BURN_TPD) === null)
     return false;
-  const [before, after] = [tokens[index - 1], tokens[index + 1]];
+  const before = tokens[index - 1];
+  const after = tokens[index + 1];
   const isLoadOfGear =
-    is(after, "gear") && !is(tokens[skip(tokens, index + 2, 1, "colon")], "number");
+    is(after, "gear") && !is(tokens[skip(tokens, index + 2, 1, ["colon"])], "number");
   const isCode = !token.unit && is(after, "word") && after?.start === token.end;
-  const isWeather = is(tokens[skip(tokens, index - 1, -1, "colon", "dash", "open")], "weather");
+  const isWeather = is(tokens[skip(tokens, index - 1, -1, ["colon", "dash", "open"])], "weather");
   const isProduct = is(before, "times") || is(after, "times");
   return !(isLoadOfGear || isCode || isWeather || isProduct || before?.text === "$");
 }
@@ -57,7 +58,7 @@ function listFrom(tokens: Token[], first: number, isFree: (index: number) => boo
     unit: tokens[first]?.unit ?? null,
     fuel: null,
   };
-  for (const index of numberRun(tokens, first, "slash", "dash").slice(1)) {
+  for (const index of numberRun(tokens, first, ["slash", "dash"]).slice(1)) {
     const unit = tokens[index]?.unit ?? null;
     const changesUnit = list.unit !== null && unit !== list.unit;
     // "28 mt / 0.1 mt MGO" is two fuels, not two conditions.
@@ -83,8 +84,8 @@ function splitByFuel(tokens: Token[], list: List): List[] {
   const namesBoth = (index: number) =>
     is(tokens[index], "ifo") && is(tokens[index + 1], "slash") && is(tokens[index + 2], "mgo");
   const isNamed =
-    namesBoth(skip(tokens, list.last + 1, 1, "open")) ||
-    namesBoth(skip(tokens, list.first - 1, -1, ...BEFORE_FIGURES) - 2);
+    namesBoth(skip(tokens, list.last + 1, 1, ["open"])) ||
+    namesBoth(skip(tokens, list.first - 1, -1, BEFORE_FIGURES) - 2);
   if (!isNamed) return [list];
   return [
     { ...pick(list, main), fuel: "ifo" },
@@ -92,9 +93,19 @@ function splitByFuel(tokens: Token[], list: List): List[] {
   ];
 }
 
+const COLUMNS: Term[] = ["speed", "burn", ...FUELS, ...DUTIES];
+const ROW_LABELS: Term[] = ["knots", ...COLUMNS];
+
 /** The columns that a line of headings names. "Cons VLSFO" is one column. */
 function columnsOf(words: Token[]): Token[] {
-  const named = words.filter((token) => is(token, "speed", "burn", ...FUELS, ...DUTIES));
+  const named = words.filter((token) => isAny(token, COLUMNS));
+  // In "Speed  Laden  Ballast" the first word heads the rows' own labels.
+  if (
+    named.length === 3 &&
+    is(named[0], "speed", "burn") &&
+    named.slice(1).every((token) => is(token, "laden", "ballast"))
+  )
+    return named.slice(1);
   const hasFuels = named.some(fuelOf);
   return named.filter((token) => !(hasFuels && is(token, "burn")));
 }
@@ -129,12 +140,10 @@ function readTables(tokens: Token[], lists: List[]): List[] {
     if (!words.some((token) => is(token, "number"))) columns = columnsOf(words);
     const isBare = row.every(
       (list, place) =>
-        place === 0 || skip(tokens, list.first - 1, -1, "comma") === row[place - 1]?.last,
+        place === 0 || skip(tokens, list.first - 1, -1, ["comma"]) === row[place - 1]?.last,
     );
     const isRow =
-      columns.length > 1 &&
-      isBare &&
-      is(words[is(words[0], "comma") ? 1 : 0], "speed", "burn", ...FUELS, ...DUTIES);
+      columns.length > 1 && isBare && isAny(words[is(words[0], "comma") ? 1 : 0], ROW_LABELS);
     return isRow ? readRow(row, columns) : row;
   });
 }
@@ -145,8 +154,15 @@ function nameFuels(tokens: Token[], lists: List[]): void {
     const fuel = fuelOf(tokens[index]) as Fuel;
     const previous = labels[labels.length - 1];
     // "VLSFO (RMG 380)" names one fuel twice.
-    const adjoins = skip(tokens, index - 1, -1, "open", "slash", "or") === previous?.last;
-    if (previous?.fuel === fuel && adjoins) previous.last = index;
+    const adjoins = skip(tokens, index - 1, -1, ["open", "slash", "or"]) === previous?.last;
+    // "4 mt MDO/IFO" is one burn of either, which Fleet keeps as IFO.
+    const isEither =
+      previous?.fuel === "mgo" &&
+      fuel === "ifo" &&
+      is(tokens[index - 1], "slash", "or") &&
+      !is(tokens[index + 1], "number", "colon");
+    if (adjoins && (previous.fuel === fuel || isEither))
+      Object.assign(previous, { last: index, fuel });
     else labels.push({ first: index, last: index, fuel });
   }
   const burns = lists.filter(({ unit }) => !isKnots(unit));
@@ -157,10 +173,12 @@ function nameFuels(tokens: Token[], lists: List[]): void {
       !list.unit &&
       is(tokens[list.last + 1], "on") &&
       !is(tokens[list.first - 1], "colon");
-    const strength = isSpeed ? 0 : bond(tokens, label, list);
+    // In "22 mt. She burns MGO when ..." the fuel is another sentence's.
+    const isApart = follows && label.first > list.last + 2 && gapHas(tokens, list, label, ["stop"]);
+    const strength = isSpeed || isApart ? 0 : bond(tokens, label, list);
     const isParted = follows
-      ? gapHas(tokens, list, label, "dash")
-      : gapHas(tokens, label, list, ...DUTIES);
+      ? gapHas(tokens, list, label, ["dash"])
+      : gapHas(tokens, label, list, DUTIES);
     // Unlike other labels, a fuel more often follows its figure.
     return strength < 5.5
       ? 0

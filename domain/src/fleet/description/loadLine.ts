@@ -1,10 +1,9 @@
 import { roundTo } from "../../numbers/round";
-import { ask, choiceOf, combine, settle, type Finding, type Reading } from "./findings";
+import { ask, choiceOf, combine, cover, settle, type Finding, type Reading } from "./findings";
 import { looksLikeYear, valueAs, type Claim } from "./particulars";
 import { measure } from "./measure";
 import { at, bond, indexesWhere, pairUp, skip, type Stretch } from "./pairing";
 import { is, isAny, type Token } from "./tokens";
-import { claimUnlabelled } from "./unlabelled";
 import { SEASONS } from "./vocabulary";
 
 const MAX_SEASONS = 5;
@@ -49,8 +48,8 @@ function alikeNumbers(
 function toLoadLine(tokens: Token[], claim: Claim, claimed: Set<number>): LoadLine {
   const numbers = alikeNumbers(tokens, claim, claimed);
   const [first, last] = [Math.min(claim.label, ...numbers), Math.max(claim.label, ...numbers)];
-  const from = skip(tokens, first - 1, -1, "slash", ...SEASONS) + 1;
-  const to = skip(tokens, last + 1, 1, "slash", "open", ...SEASONS);
+  const from = skip(tokens, first - 1, -1, ["slash", ...SEASONS]) + 1;
+  const to = skip(tokens, last + 1, 1, ["slash", "open", ...SEASONS]);
   const seasons = numbers.length > 1 ? tokens.slice(from, to).filter(isSeason) : [];
   const summer = numbers[seasons.findIndex((token) => is(token, "summer"))];
   const claims = (summer === undefined ? numbers : [summer]).map((number) => ({
@@ -67,8 +66,11 @@ function joinLoadLines(tokens: Token[], lines: LoadLine[]): LoadLine[] {
     const previous = joined[joined.length - 1];
     const isNear = previous?.claims.length === 1 && line.first - previous.last <= 5;
     const gap = isNear ? tokens.slice(previous.last + 1, line.first) : [];
+    // A deadweight that goes on "on 12.8 m" has its own draft.
+    const hasOwn = line.claims[0]?.particular === "dwt" && is(tokens[line.last + 1], "on");
     const belongs =
       isNear &&
+      !hasOwn &&
       previous.claims[0]?.particular !== line.claims[0]?.particular &&
       !gap.some((token) => is(token, "newline", "number")) &&
       (gap.some((token) => is(token, "on")) || !gap.some(isSeason));
@@ -118,8 +120,22 @@ function surest(tokens: Token[], lines: LoadLine[], particular: "dwt" | "draft")
   return ranked.filter(({ rank }) => rank === top).map(({ claim }) => claim);
 }
 
+/** The lower end of "28-35k" or "50/58,000", which is a size wanted and not a ship's. */
+function rangeStart(tokens: Token[], { number }: Claim, upper: Finding): Finding | null {
+  const [start, token] = [tokens[number - 2], tokens[number]];
+  const isJoined =
+    is(tokens[number - 1], "slash", "dash") && start?.end === (token?.start ?? 0) - 1;
+  const value = isJoined && !start.unit ? (start.readings[0] ?? 0) * 1000 : 0;
+  const isRange = upper.value % 500 === 0 && value >= upper.value / 2 && value < upper.value;
+  return start && isRange ? { ...upper, ...cover(start, upper), value } : null;
+}
+
 function settleDeadweight(tokens: Token[], claims: Claim[]): Reading {
-  const mentions = claims.map((claim) => measure(tokens, claim, "dwt"));
+  const mentions = claims.flatMap((claim) => {
+    const { finding, unit } = measure(tokens, claim, "dwt");
+    const lower = rangeStart(tokens, claim, finding);
+    return [...(lower ? [{ finding: lower, unit }] : []), { finding, unit }];
+  });
   const metric = mentions.filter(({ unit }) => unit !== "longTons");
   if (metric.length > 0) return settle(metric.map(({ finding }) => finding));
   const inTonnes = (finding: Finding) => ({
@@ -135,9 +151,7 @@ function settleDeadweight(tokens: Token[], claims: Claim[]): Reading {
   );
 }
 
-/** Summer deadweight and draft, told apart from the winter, tropical and fresh water figures. */
-export function readLoadLine(tokens: Token[], labelled: Claim[]): Reading & { claims: Claim[] } {
-  const claims = [...labelled, ...claimUnlabelled(tokens, labelled)];
+function findLoadLines(tokens: Token[], claims: Claim[]): LoadLine[] {
   const claimed = new Set(claims.map(({ number }) => number));
   const lines = joinLoadLines(
     tokens,
@@ -147,11 +161,20 @@ export function readLoadLine(tokens: Token[], labelled: Claim[]): Reading & { cl
       .map((claim) => toLoadLine(tokens, claim, claimed)),
   );
   nameSeasons(tokens, lines);
+  return lines;
+}
+
+/** The numbers that are claimed for a load line other than summer's. */
+export function offSeason(tokens: Token[], claims: Claim[]): Set<number> {
+  const lines = findLoadLines(tokens, claims).filter(({ season }) => season === "other");
+  return new Set(lines.flatMap((line) => line.claims.map(({ number }) => number)));
+}
+
+/** Summer deadweight and draft, told apart from the winter, tropical and fresh water figures. */
+export function readLoadLine(tokens: Token[], claims: Claim[]): Reading {
+  const lines = findLoadLines(tokens, claims);
   const drafts = surest(tokens, lines, "draft").map(
     (claim) => measure(tokens, claim, "summerDraftM").finding,
   );
-  return {
-    ...combine([settleDeadweight(tokens, surest(tokens, lines, "dwt")), settle(drafts)]),
-    claims,
-  };
+  return combine([settleDeadweight(tokens, surest(tokens, lines, "dwt")), settle(drafts)]);
 }

@@ -32,8 +32,8 @@ export function convert(value: number, unit: Unit | null): number {
 
 /** A number's own unit, else the one that ends its list, else one that its label names. */
 function unitFor(tokens: Token[], { label, number }: Claim, among: Unit[]): Unit | null {
-  const listed = numberRun(tokens, number, "slash", "times").map((index) => tokens[index]?.unit);
-  const next = unitOf(tokens[skip(tokens, number + 1, 1, "open")]);
+  const listed = numberRun(tokens, number, ["slash", "times"]).map((index) => tokens[index]?.unit);
+  const next = unitOf(tokens[skip(tokens, number + 1, 1, ["open"])]);
   const named = tokens.slice(Math.min(label, number), number).map(unitOf);
   return [...listed, next, ...named].find((unit) => unit && among.includes(unit)) ?? null;
 }

@@ -1,4 +1,5 @@
 import type { Span } from "./findings";
+import { skip } from "./pairing";
 import { is, isAny, type Token } from "./tokens";
 import { DUTIES, SEASONS, type Term } from "./vocabulary";
 
@@ -43,6 +44,8 @@ const TRAILING_FILLER = /^ (a|max)(?= *([\n\r,("”]|$))/i;
 function endsName(tokens: Token[], index: number): boolean {
   const token = tokens[index];
   if (!token || isAny(token, ENDS_NAME) || AFTER_NAME.test(token.text)) return true;
+  // A date.
+  if (is(token, "word") && /^\d/.test(token.text)) return true;
   const next = tokens[index + 1];
   if (is(token, "dash")) return next?.start !== token.end || is(next, "number");
   // "Ocean 7" is a name; "Ocean 58,328" and "Ocean 13 kn" are not.
@@ -50,7 +53,7 @@ function endsName(tokens: Token[], index: number): boolean {
     return (
       token.unit !== null ||
       !/^\d{1,2}$/.test(token.text) ||
-      is(next, "slash", "on", "dwt", "times", "count")
+      isAny(next, ["slash", "on", "dwt", "times", "count"])
     );
   }
   return isAny(token, MAY_BE_LABELS) && leadsFigures(tokens, index);
@@ -61,7 +64,7 @@ function leadsFigures(tokens: Token[], index: number): boolean {
   const [next, second] = [tokens[index + 1], tokens[index + 2]];
   if (is(next, "number")) return !is(second, "dwt", "built");
   return (
-    is(next, "colon", "dwt", "draft", "idle", "working") ||
+    isAny(next, ["colon", "dwt", "draft", "idle", "working"]) ||
     (is(next, "slash") && isAny(second, MAY_BE_LABELS))
   );
 }
@@ -120,11 +123,40 @@ export function findNames(source: string, tokens: Token[]): Naming[] {
   return names;
 }
 
-/** With no "MV", a few unknown words that open the text are probably the name. */
-export function guessName(source: string, tokens: Token[]): Naming | null {
-  const naming = is(tokens[0], "word") ? nameFrom(source, tokens, 0, 0) : null;
-  if (!naming || naming.last > 3 || is(tokens[naming.last + 1], "colon")) return null;
-  const isGreeting =
-    /^(dear|good|hi|hello|please|pls|re|fw|fwd|we|our|owners?|description)\b/i.test(naming.text);
-  return isGreeting ? null : naming;
+/** A position list groups its ships under these. */
+const REGION =
+  /^((north|south|east|west|far) )?(pacific|atlantic|indian ocean|east|asia|africa|america|continent|med|black sea|ecsa|usg|feast)$/i;
+const NOT_A_NAME =
+  /^(dear|good|hi|hello|please|pls|re|fw|fwd|we|our|owners?|acct?|all|ada|wog|best|kind|thanks)\b|\b(description|particulars|details|information|dimensions|tonnages?|load ?line|scale|carrier|regards|list|positions?)\b/i;
+
+/** With no "MV", a few unknown words that open a line may be the name. */
+export function guessName(source: string, tokens: Token[], lineStart: number): Naming | null {
+  // "1)" and "-" number a list.
+  const isCounter =
+    /^\d\d?$/.test(tokens[lineStart]?.text ?? "") &&
+    is(tokens[lineStart + 1], "close", "stop", "dash");
+  const first = skip(tokens, lineStart + (isCounter ? 2 : 0), 1, ["dash", "comma"]);
+  const naming = nameFrom(source, tokens, first, first);
+  if (
+    !naming ||
+    naming.last > first + 3 ||
+    NOT_A_NAME.test(naming.text) ||
+    REGION.test(naming.text)
+  )
+    return null;
+  const next = tokens[naming.last + 1];
+  const isParticular = is(next, "colon") || /^(flag|class|type)$/.test(next?.text ?? "");
+  const hasWord = tokens.slice(first, naming.last + 1).some((token) => is(token, "word"));
+  return hasWord && !isParticular ? naming : null;
+}
+
+/** Hides the names, since a ship may be called "Summer Sky" or "Port Alice". */
+export function withoutNames(tokens: Token[], names: Naming[]): Token[] {
+  const hidden = [...tokens];
+  for (const { first, last } of names) {
+    for (let index = first; index <= last; index++) {
+      hidden[index] = { ...(tokens[index] as Token), text: "", terms: ["word"], readings: [] };
+    }
+  }
+  return hidden;
 }

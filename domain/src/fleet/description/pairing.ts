@@ -23,24 +23,32 @@ const GAP_COSTS: Partial<Record<Term, number>> = {
 const FULL_BOND = 10;
 const MAX_GAP = 10;
 
+function startsLine(tokens: Token[], index: number): boolean {
+  const before = tokens[is(tokens[index - 1], "summer") ? index - 2 : index - 1];
+  return !before || is(before, "newline");
+}
+
 /** How surely a label and a figure belong together, going by what stands between them. */
 export function bond(tokens: Token[], label: Stretch, figure: Stretch): number {
   const leads = label.first < figure.first;
-  const [from, to] = leads ? [label.last, figure.first] : [figure.last, label.first];
-  if (to - from > MAX_GAP) return 0;
-  const gap = tokens.slice(from + 1, to);
-  const cost = gap.reduce((sum, { terms }) => sum + (GAP_COSTS[terms[0] ?? "word"] ?? 0), 0);
-  const hasColon = is(tokens[label.last + 1], "colon") || gap.some((token) => is(token, "colon"));
+  const before = leads ? label : figure;
+  const after = leads ? figure : label;
+  if (after.first - before.last > MAX_GAP) return 0;
+  let cost = 0;
+  for (let index = before.last + 1; index < after.first; index++) {
+    cost += GAP_COSTS[tokens[index]?.terms[0] ?? "word"] ?? 0;
+  }
+  const hasColon = is(tokens[label.last + 1], "colon") || gapHas(tokens, before, after, ["colon"]);
+  const breaks = gapHas(tokens, before, after, ["newline"]);
 
   if (leads) {
     // A label alone on its line heads the line below.
-    const isHeading = label.first === 0 || is(tokens[label.first - 1], "newline") || hasColon;
-    const breaks = gap.some((token) => is(token, "newline"));
+    const isHeading = hasColon || startsLine(tokens, label.first);
     if (breaks && !isHeading) return 0;
     // A label more often leads than follows, which settles a tie.
     return FULL_BOND + 0.1 - cost + (hasColon ? 2 : 0) + (breaks ? 2 : 0);
   }
-  if (hasColon || gap.some((token) => is(token, "newline"))) return 0;
+  if (hasColon || breaks) return 0;
   const isBracketed = is(tokens[label.first - 1], "open") && is(tokens[label.last + 1], "close");
   return FULL_BOND - cost + (isBracketed ? 2 : 0);
 }
@@ -55,27 +63,28 @@ export function pairUp<Label extends Stretch, Figure extends Stretch>(
   figures: Figure[],
   strength: (label: Label, figure: Figure) => number,
 ): Map<Figure, Label> {
-  const chain: { first: number; label?: Label; figure?: Figure }[] = [
-    ...labels.map((label) => ({ first: label.first, label })),
-    ...figures.map((figure) => ({ first: figure.first, figure })),
-  ].sort((a, b) => a.first - b.first);
-  const pairEndingAt = (index: number) => ({
-    label: chain[index]?.label ?? chain[index - 1]?.label,
-    figure: chain[index]?.figure ?? chain[index - 1]?.figure,
-  });
-
-  // best[i] is the greatest total among the chain's first i + 1 links.
-  const best: number[] = [];
-  for (let index = 0; index < chain.length; index++) {
-    const { label, figure } = pairEndingAt(index);
-    const joined = label && figure ? strength(label, figure) + (best[index - 2] ?? 0) : 0;
-    best.push(Math.max(best[index - 1] ?? 0, joined));
+  // Both lists are in the order of the text, so merging them chains each to its neighbours.
+  const chain: { label?: Label; figure?: Figure; best: number }[] = [];
+  for (let labelAt = 0, figureAt = 0; labelAt + figureAt < labels.length + figures.length;) {
+    const previous = chain[chain.length - 1];
+    const isLabel = (labels[labelAt]?.first ?? Infinity) <= (figures[figureAt]?.first ?? Infinity);
+    const label = isLabel ? labels[labelAt++] : undefined;
+    const figure = isLabel ? undefined : figures[figureAt++];
+    const leading = label ?? previous?.label;
+    const led = figure ?? previous?.figure;
+    const joined =
+      leading && led ? strength(leading, led) + (chain[chain.length - 2]?.best ?? 0) : 0;
+    // The greatest total among the links so far.
+    chain.push({ label, figure, best: Math.max(previous?.best ?? 0, joined) });
   }
 
   const pairs = new Map<Figure, Label>();
   for (let index = chain.length - 1; index > 0; index--) {
-    const { label, figure } = pairEndingAt(index);
-    if (!label || !figure || best[index] === best[index - 1]) continue;
+    const link = chain[index];
+    const previous = chain[index - 1];
+    const label = link?.label ?? previous?.label;
+    const figure = link?.figure ?? previous?.figure;
+    if (!label || !figure || link?.best === previous?.best) continue;
     pairs.set(figure, label);
     index--;
   }
@@ -91,18 +100,33 @@ export function indexesWhere(
   test: (token: Token, index: number) => boolean,
 ): number[] {
   const indexes: number[] = [];
-  tokens.forEach((token, index) => test(token, index) && indexes.push(index));
+  for (let index = 0; index < tokens.length; index++) {
+    if (test(tokens[index] as Token, index)) indexes.push(index);
+  }
   return indexes;
 }
 
 /** The first index from `from`, going by `step`, whose token is none of `skipped`. */
-export function skip(tokens: Token[], from: number, step: 1 | -1, ...skipped: Term[]): number {
+export function skip(
+  tokens: Token[],
+  from: number,
+  step: 1 | -1,
+  skipped: readonly Term[],
+): number {
   let index = from;
-  while (Math.abs(index - from) < MAX_GAP && isAny(tokens[index], skipped)) index += step;
+  while (index !== from + step * MAX_GAP && isAny(tokens[index], skipped)) index += step;
   return index;
 }
 
 /** Whether any of the terms stands between two stretches. */
-export function gapHas(tokens: Token[], from: Stretch, to: Stretch, ...terms: Term[]): boolean {
-  return tokens.slice(from.last + 1, to.first).some((token) => isAny(token, terms));
+export function gapHas(
+  tokens: Token[],
+  from: Stretch,
+  to: Stretch,
+  terms: readonly Term[],
+): boolean {
+  for (let index = from.last + 1; index < to.first; index++) {
+    if (isAny(tokens[index], terms)) return true;
+  }
+  return false;
 }

@@ -1,5 +1,5 @@
-import { isAny, readingWithin, type Token } from "./tokens";
-import { PARTICULAR_TERMS, type Particular, type Unit } from "./vocabulary";
+import { readingWithin, type Token } from "./tokens";
+import { type Particular, type Term, type Unit } from "./vocabulary";
 
 /** A number that a label has claimed, by the indexes of their tokens. */
 export interface Claim {
@@ -25,6 +25,8 @@ const length = (min: number, max: number): Ranges => ({
 const SPACE: Ranges = {
   none: [500, 9e6],
   cbm: [500, 260_000],
+  // "M³" that has lost its raised 3.
+  metres: [500, 260_000],
   cbft: [17_000, 9e6],
   millionCbft: [0.1, 9],
 };
@@ -53,18 +55,25 @@ export function valueAs(particular: Particular, token: Token | undefined): numbe
   // "Draft 10.2 mts" means metres.
   const meansMetres = token?.unit === "tonnes" && /[.,]\d\d?$/.test(token.text);
   const range = ranges[token?.unit ?? "none"] ?? (meansMetres ? ranges.metres : undefined);
-  return range ? readingWithin(token, ...range) : null;
+  return range ? readingWithin(token, range[0], range[1]) : null;
 }
 
 export function looksLikeYear(token: Token | undefined): boolean {
   return token?.unit === null && /^(19[6-9]|20[0-4])\d$/.test(token.text);
 }
 
+/** Whether a token names a particular. */
+export function isLabel(token: Token | undefined): boolean {
+  const terms = token?.terms ?? [];
+  for (let index = 0; index < terms.length; index++)
+    if ((terms[index] as Term) in RANGES) return true;
+  return false;
+}
+
 export function particularsOf(token: Token | undefined): Particular[] {
-  if (!isAny(token, PARTICULAR_TERMS)) return [];
-  return (token?.terms ?? []).filter((term): term is Particular =>
-    PARTICULAR_TERMS.includes(term as Particular),
-  );
+  return isLabel(token)
+    ? (token?.terms ?? []).filter((term): term is Particular => term in RANGES)
+    : [];
 }
 
 /** The particular that a label would make of a number, if the number fits one. */

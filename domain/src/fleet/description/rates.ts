@@ -67,21 +67,21 @@ function gapAfterSpeed({ tokens, list, previous }: Place): Token[] | null {
 
 /** The list that this one is joined to by "on", as 28 is in "13 (L) on 28". */
 function listAfterOn({ tokens, next }: Place, last: number): List | undefined {
-  const on = skip(tokens, last + 1, 1, ...ASIDES);
+  const on = skip(tokens, last + 1, 1, ASIDES);
   const joins =
-    is(tokens[on], "on") && (next?.first ?? 0) <= skip(tokens, on + 1, 1, "ifo", ...DUTIES);
+    is(tokens[on], "on") && (next?.first ?? 0) <= skip(tokens, on + 1, 1, ["ifo", ...DUTIES]);
   return joins ? next : undefined;
 }
 
 /** A unit that stands apart: "13.5 (B) / 13 (L) knots", "14 B / 13 L on 30", "Speed (kn): 13". */
 function borrowedUnit(place: Place): Unit | null {
   const { tokens, list, next } = place;
-  const unitAfter = (last: number) => unitOf(tokens[skip(tokens, last + 1, 1, ...ASIDES)]);
-  const slash = skip(tokens, list.last + 1, 1, ...ASIDES);
+  const unitAfter = (last: number) => unitOf(tokens[skip(tokens, last + 1, 1, ASIDES)]);
+  const slash = skip(tokens, list.last + 1, 1, ASIDES);
   const hasTwin =
     list.numbers.length === 1 &&
     is(tokens[slash], "slash") &&
-    next?.first === skip(tokens, slash + 1, 1, ...ASIDES) &&
+    next?.first === skip(tokens, slash + 1, 1, ASIDES) &&
     next.first > list.last + 2;
   const ofTwin = hasTwin
     ? (next.unit ?? unitAfter(next.last) ?? (listAfterOn(place, next.last) ? "knots" : null))
@@ -89,7 +89,7 @@ function borrowedUnit(place: Place): Unit | null {
   return (
     unitAfter(list.last) ??
     ofTwin ??
-    unitOf(tokens[skip(tokens, list.first - 1, -1, "colon", "slash", ...ASIDES)])
+    unitOf(tokens[skip(tokens, list.first - 1, -1, ["colon", "slash", ...ASIDES])])
   );
 }
 
@@ -103,15 +103,15 @@ function pairSpread({ tokens, list }: Place): number | null {
 /** A number with no unit goes by its heading, or else by its place in a row: speed, then burn. */
 function kindOfBare(place: Place): Kind {
   const { tokens, list, context, previous } = place;
-  const before = tokens[skip(tokens, list.first - 1, -1, "colon", "dash", "burn", ...BRACKETS)];
-  const after = tokens[skip(tokens, list.last + 1, 1, "open")];
+  const before = tokens[skip(tokens, list.first - 1, -1, ["colon", "dash", "burn", ...BRACKETS])];
+  const after = tokens[skip(tokens, list.last + 1, 1, ["open"])];
   const isInPort =
     is(before, "port", "idle", "working") ||
     (is(after, "idle", "working") && !isAny(before, DUTIES));
   if (isInPort) return "burn";
   if (context.topics.length === 0) return null;
   if (context.topics.length === 1) return context.topics[0] === "speed" ? "speed" : "burn";
-  if (skip(tokens, list.first - 1, -1, "comma", "dash") === previous?.last) return "burn";
+  if (skip(tokens, list.first - 1, -1, ["comma", "dash"]) === previous?.last) return "burn";
   // "L/B 13/14" is two speeds, and "L 13/14" a speed and its burn.
   return pairSpread(place) !== null && !is(tokens[list.first - 2], "slash") ? "pair" : "speed";
 }
@@ -131,7 +131,7 @@ function isPair(place: Place, unit: Unit | null): boolean {
     gapAfterSpeed(place) !== null ||
     (topics.length === 1 && (unit !== null || topics[0] === "burn"));
   const isInPort = is(
-    tokens[skip(tokens, list.first - 1, -1, "colon", ...BRACKETS)],
+    tokens[skip(tokens, list.first - 1, -1, ["colon", ...BRACKETS])],
     "port",
     "idle",
     "working",
@@ -145,7 +145,7 @@ function kindOf(place: Place): Kind {
   if (plainKind) return plainKind;
 
   const unit = list.unit ?? (list.fuel ? "tonnes" : borrowedUnit(place));
-  const dutyFollows = isAny(tokens[skip(tokens, list.last + 1, 1, "open", ...FUELS)], DUTIES);
+  const dutyFollows = isAny(tokens[skip(tokens, list.last + 1, 1, ["open", ...FUELS])], DUTIES);
   const isExpected = context.expectsRate || dutyFollows;
   if (isExpected && isPair(place, unit)) return "pair";
   if (isKnots(unit)) return "speed";
@@ -188,9 +188,9 @@ function isOtherBurn(
   { first, last, values, fuel }: Rate,
   context: Context,
 ): boolean {
-  const use = skip(tokens, last + 1, 1, "open", ...FUELS);
+  const use = skip(tokens, last + 1, 1, ["open", ...FUELS]);
   const useHasOwnFigure = is(
-    tokens[skip(tokens, use + 1, 1, "colon", "burn", "word", ...FUELS)],
+    tokens[skip(tokens, use + 1, 1, ["colon", "burn", "word", ...FUELS])],
     "number",
   );
   const replacesIfo = context.inEca || is(tokens[use], "eca") || is(tokens[first - 1], "or");

@@ -23,19 +23,19 @@ function isAtSea(tokens: Token[], set: RateSet): boolean {
 }
 
 function joinsSet(tokens: Token[], set: RateSet, rate: Rate): boolean {
-  if (set.rates.length >= MAX_RATES_IN_SET || gapHas(tokens, set, rate, "newline", ...DUTIES))
+  if (set.rates.length >= MAX_RATES_IN_SET || gapHas(tokens, set, rate, ["newline", ...DUTIES]))
     return false;
   // "28 mt at 13 knots" puts the burn first.
   if (rate.kind === "speed") return !hasSpeed(set) && is(tokens[rate.first - 1], "on");
   if (!hasBurn(set)) return true;
 
   const hasOwnDuty =
-    isAtSea(tokens, set) && is(tokens[skip(tokens, rate.last + 1, 1, "mgo")], "sea", "port");
-  if (hasOwnDuty || gapHas(tokens, set, rate, "comma", "stop")) return false;
+    isAtSea(tokens, set) && is(tokens[skip(tokens, rate.last + 1, 1, ["mgo"])], "sea", "port");
+  if (hasOwnDuty || gapHas(tokens, set, rate, ["comma", "stop"])) return false;
   const isSecondFuel = set.rates.every(
     ({ kind, fuel }) => kind === "speed" || (fuel ?? "ifo") !== (rate.fuel ?? "ifo"),
   );
-  return isSecondFuel || set.last + 1 === rate.first || gapHas(tokens, set, rate, "plus");
+  return isSecondFuel || set.last + 1 === rate.first || gapHas(tokens, set, rate, ["plus"]);
 }
 
 function groupRates(tokens: Token[], rates: Rate[]): RateSet[] {
@@ -54,7 +54,7 @@ function strength(tokens: Token[], label: DutyLabel, set: RateSet): number {
   const follows = label.first > set.last;
   // A fuel's grade and sulphur content may stand between a burn and its duty.
   const last = follows
-    ? skip(tokens, set.last + 1, 1, "ifo", "mgo", "number", ...BRACKETS) - 1
+    ? skip(tokens, set.last + 1, 1, ["ifo", "mgo", "number", ...BRACKETS]) - 1
     : set.last;
   const bonded = bond(tokens, label, { first: set.first, last });
   const isVague = label.duties.length === 1 && isGeneral(label.duties[0]);
@@ -132,7 +132,8 @@ function dutiesOfSpeed(orphan: Orphan): Duty[] {
   const { tokens, set, previous, next, heading } = orphan;
   const burnIsLabelled =
     next?.label && next.label.first > next.last && !hasSpeed(next) && !next.duties.some(isInPort);
-  if (burnIsLabelled && !hasBurn(set) && !gapHas(tokens, set, next, "newline")) return next.duties;
+  if (burnIsLabelled && !hasBurn(set) && !gapHas(tokens, set, next, ["newline"]))
+    return next.duties;
 
   if (!heading || heading.duties.some(isInPort)) return [];
   if (!isNear(orphan, freeHeading(orphan) ?? previous ?? heading, 0)) return [];

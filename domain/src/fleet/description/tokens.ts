@@ -11,14 +11,23 @@ export interface Token extends Span {
   unit: Unit | null;
 }
 
+/** "3 Jan", "12/15 March" and "12/01" hold no figure of ours. */
+const DATE =
+  /\d\d?(?: ?[-/] ?\d\d?)?(?:st|nd|rd|th)?[ -]?(?:jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|dec)(?:r?uary|ch|il|e|y|ust|[eo]m?ber)?\b|\d\d?\/0\d(?![.,]?\d)/;
+const FEET_AND_INCHES =
+  /(\d{1,4}) ?(?:['’]|ft|feet)[ -]?(\d\d?(?:\.\d+)?) ?(?:["”]|''|in(?:s|ch|ches)?\b)/i;
 const NUMBER = [
   // "81 600", but not the "5 189.99 m" of five holds and a length, nor "28 380 cst".
-  /\d{1,3}(?:[ \u00a0\u202f\u2009]\d{3}){1,2}(?:[.,]\d\d?)?(?![.,]?\d| ?(?:cst|m\b))/,
+  /\d{1,3}(?:[ \u00a0\u202f\u2009]\d{3}){1,2}(?:[.,]\d\d?)?(?![.,]?\d| ?(?:cst|m\b(?!³)))/,
   /\d+(?:[.,'’]\d+)*/,
 ];
-const WORD = /(?:m|ft)[23²³](?!\d)|[a-z\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u024f\u0370-\u04ff]+/;
-const MARK = /\.+|-+|[\n\r/\\&,;|:=–—+()[\]@×%±°'’$]/;
-const PIECE = new RegExp([...NUMBER, WORD, MARK].map(({ source }) => source).join("|"), "gi");
+const WORD =
+  /(?:m|ft)[23²³](?!\d)|m(?:tr?s?)?(?=ssw)|[a-z\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u024f\u0370-\u04ff]+/;
+const MARK = /\.+|-+|\r\n?|[\n/\\&,;|:=–—+()[\]@×%±°'’$]/;
+const PIECE = new RegExp(
+  [DATE, FEET_AND_INCHES, ...NUMBER, WORD, MARK].map(({ source }) => source).join("|"),
+  "gi",
+);
 
 interface Piece extends Span {
   text: string;
@@ -30,32 +39,41 @@ function cut(text: string): Piece[] {
   for (let match = PIECE.exec(text); match; match = PIECE.exec(text)) {
     const piece = match[0].toLowerCase();
     // A row of dots or dashes leads from a label to its figure.
-    const isLeader = piece[1] === "-" || (piece[0] === "." && piece[1] === ".");
+    const isLeader = piece[0] === "-" || (piece[0] === "." && piece[1] === ".");
     const plain = isLeader ? "-" : piece === "’" ? "'" : piece;
     pieces.push({ text: plain, start: match.index, end: PIECE.lastIndex });
   }
   return pieces;
 }
 
+/** An East Asian keyboard types full-width letters, digits and marks. Offsets stay as they are. */
+function narrow(text: string): string {
+  return text.replace(/[！-～]/g, (wide) => String.fromCharCode(wide.charCodeAt(0) - 0xfee0));
+}
+
 /** The vocabulary as a tree of pieces, so that a look-up costs the same however large it grows. */
 interface Branch {
   terms: Term[];
-  next: Map<string, Branch>;
+  next: Map<string, Branch> | null;
 }
 
 let vocabulary: Branch | undefined;
 
+function grow(branch: Branch, text: string): Branch {
+  const next = branch.next?.get(text) ?? { terms: [], next: null };
+  (branch.next ??= new Map()).set(text, next);
+  return next;
+}
+
 function growVocabulary(): Branch {
-  const root: Branch = { terms: [], next: new Map() };
-  for (const [spelling, term] of listSpellings()) {
-    let branch = root;
-    for (const { text } of cut(spelling)) {
-      const next = branch.next.get(text) ?? { terms: [], next: new Map() };
-      branch.next.set(text, next);
-      branch = next;
-    }
-    branch.terms.push(term);
-  }
+  const root: Branch = { terms: [], next: null };
+  listSpellings().forEach(({ spelling, term }) => {
+    // Most spellings are plain words, and the first paste waits for all of them.
+    const texts = /^[a-z ]+$/.test(spelling)
+      ? spelling.split(" ")
+      : cut(spelling).map(({ text }) => text);
+    texts.reduce(grow, root).terms.push(term);
+  });
   return root;
 }
 
@@ -63,11 +81,11 @@ function growVocabulary(): Branch {
 function lookUp(pieces: Piece[], from: number): { terms: Term[]; last: number } | null {
   let branch: Branch | undefined = (vocabulary ??= growVocabulary());
   let found = null;
-  for (let index = from; branch && index < pieces.length; index++) {
+  for (let index = from; branch?.next && index < pieces.length; index++) {
     const text = pieces[index]?.text ?? "";
     // The stops of "d.w.t." and "cu. ft" are inside the spelling.
     if (text === "." && index > from && (pieces[index - 1]?.text.length ?? 0) <= 3) continue;
-    branch = branch.next.get(text);
+    branch = branch.next?.get(text);
     if (branch?.terms.length) found = { terms: branch.terms, last: index };
   }
   return found;
@@ -75,15 +93,23 @@ function lookUp(pieces: Piece[], from: number): { terms: Term[]; last: number } 
 
 export function isAny(token: Token | undefined, terms: readonly Term[]): boolean {
   if (token === undefined) return false;
-  // The parser's hottest loop: on Hermes a closure here costs more than the test itself.
-  for (let index = 0; index < token.terms.length; index++) {
-    if (terms.includes(token.terms[index] as Term)) return true;
+  // The parser's hottest loop: on Hermes a closure or `includes` costs more than the test itself.
+  for (let index = token.terms.length - 1; index >= 0; index--) {
+    const own = token.terms[index];
+    for (let place = terms.length - 1; place >= 0; place--) if (terms[place] === own) return true;
   }
   return false;
 }
 
-export function is(token: Token | undefined, ...terms: Term[]): boolean {
-  return isAny(token, terms);
+/** Hermes builds an array for rest parameters on every call, so this names up to four terms. */
+export function is(token: Token | undefined, a: Term, b?: Term, c?: Term, d?: Term): boolean {
+  if (token === undefined) return false;
+  const { terms } = token;
+  for (let index = 0; index < terms.length; index++) {
+    const term = terms[index];
+    if (term === a || term === b || term === c || term === d) return true;
+  }
+  return false;
 }
 
 export function unitOf(token: Token | undefined): Unit | null {
@@ -94,23 +120,41 @@ export function unitOf(token: Token | undefined): Unit | null {
 function readingsOf(digits: string): number[] {
   // Most numbers have one plain reading, and this spares them the full reader.
   if (/^\d{1,15}(\.\d\d?)?$/.test(digits)) return [Number(digits)];
+  const imperial = FEET_AND_INCHES.exec(digits);
+  if (imperial) return [Number(imperial[1]) + Number(imperial[2]) / 12];
   const read = digits.length <= 16 ? readNumber(digits, ".") : null;
   if (!read) return [];
   return read.ambiguous ? [read.value, readNumber(digits, ",")?.value ?? 0] : [read.value];
 }
 
 function termsOfUnlisted(text: string): Term[] {
-  if (/^\d/.test(text)) return ["number"];
-  return text === "." ? ["stop"] : text === "\n" || text === "\r" ? ["newline"] : ["word"];
+  const startsWithDigit = text >= "0" && text < ":";
+  if (startsWithDigit)
+    return /[a-z/]/.test(text) && !FEET_AND_INCHES.test(text) ? ["word"] : ["number"];
+  return text === "." ? ["stop"] : text === "\n" || text[0] === "\r" ? ["newline"] : ["word"];
 }
 
 /** Whether a stop or a line break says nothing: after "abt.", or where an e-mail wraps a line. */
-function isIdle(token: Token, before: Token | undefined, afterFiller: boolean): boolean {
-  if (is(token, "stop")) return afterFiller || !is(before, "number", "word", "close", ...ENDINGS);
-  return is(token, "newline") && (!before || is(before, "newline", "on", "plus"));
+function isIdle(token: Token, before: Token | undefined, filler: string | null): boolean {
+  if (is(token, "stop")) return filler !== null || !isAny(before, ENDINGS);
+  return (
+    is(token, "newline") && (!before || filler === "in" || is(before, "newline", "on", "plus"))
+  );
 }
 
-const ENDINGS: Term[] = ["laden", "ballast", "idle", "working", "port", "sea", "ifo", "mgo"];
+const ENDINGS: Term[] = [
+  "number",
+  "word",
+  "close",
+  "laden",
+  "ballast",
+  "idle",
+  "working",
+  "port",
+  "sea",
+  "ifo",
+  "mgo",
+];
 
 /** Words whose meaning hangs on their neighbours. */
 function inContext(
@@ -136,11 +180,20 @@ function inContext(
 
 const MAX_PORT_REACH = 10;
 
+/** Makes "grain/bale" of a last "GR-BL" or "grain bale", unless a figure before it is the grain. */
+function joinToGrain(tokens: Token[]): void {
+  const bale = tokens.length - 1;
+  const grain = is(tokens[bale - 1], "dash") ? bale - 2 : bale - 1;
+  const label = tokens[grain];
+  if (!label || !is(label, "grain") || is(tokens[grain - 1], "number")) return;
+  tokens.splice(grain + 1, bale - grain - 1, { ...label, text: "/", terms: ["slash"] });
+}
+
 /** Cuts a text into numbers with their units, the trade's terms, other words and marks. */
 export function tokenize(text: string): Token[] {
-  const pieces = cut(text);
+  const pieces = cut(narrow(text));
   const tokens: Token[] = [];
-  let afterFiller = false;
+  let filler: string | null = null;
   for (let index = 0; index < pieces.length; index++) {
     const piece = pieces[index] as Piece;
     const listed = lookUp(pieces, index);
@@ -149,7 +202,14 @@ export function tokenize(text: string): Token[] {
     const readings = terms[0] === "number" ? readingsOf(piece.text) : [];
     const end = pieces[index]?.end ?? piece.end;
     const token = inContext(
-      { text: piece.text, start: piece.start, end, terms, readings, unit: null },
+      {
+        text: piece.text,
+        start: piece.start,
+        end,
+        terms,
+        readings,
+        unit: readings.length > 0 && FEET_AND_INCHES.test(piece.text) ? "feet" : null,
+      },
       tokens,
       () => lookUp(pieces, index + 1)?.terms,
     );
@@ -157,19 +217,21 @@ export function tokenize(text: string): Token[] {
     const before = tokens[tokens.length - 1];
     const unit = before && is(before, "number") && !before.unit ? unitOf(token) : null;
     if (before && unit) {
-      Object.assign(before, { unit, end });
+      before.unit = unit;
+      before.end = end;
     } else if (is(token, "on", "plus") && is(before, "newline", "stop")) {
       tokens[tokens.length - 1] = token;
-    } else if (!is(token, "filler") && !isIdle(token, before, afterFiller)) {
+    } else if (!is(token, "filler") && !isIdle(token, before, filler)) {
       tokens.push(token);
     }
-    afterFiller = is(token, "filler");
+    filler = is(token, "filler") ? token.text : null;
+    if (is(token, "bale")) joinToGrain(tokens);
   }
   return tokens;
 }
 
 /** The index of each number in a run such as "72,360 / 70,557", from the one at `first`. */
-export function numberRun(tokens: Token[], first: number, ...joiners: Term[]): number[] {
+export function numberRun(tokens: Token[], first: number, joiners: readonly Term[]): number[] {
   const run = is(tokens[first], "number") ? [first] : [];
   for (let index = first + 2; run.length > 0 && run.length < MAX_RUN; index += 2) {
     if (!isAny(tokens[index - 1], joiners) || !is(tokens[index], "number")) break;
@@ -182,14 +244,21 @@ const MAX_RUN = 6;
 
 /** The first of a number's readings that lies in a range. */
 export function readingWithin(token: Token | undefined, min: number, max: number): number | null {
-  return token?.readings.find((value) => value >= min && value <= max) ?? null;
+  const readings = token?.readings ?? [];
+  for (let index = 0; index < readings.length; index++) {
+    const value = readings[index] as number;
+    if (value >= min && value <= max) return value;
+  }
+  return null;
 }
 
 /** The indexes of each line's tokens. */
 export function linesOf(tokens: Token[]): number[][] {
-  const lines: number[][] = [[]];
-  tokens.forEach((token, index) =>
-    is(token, "newline") ? lines.push([]) : lines[lines.length - 1]?.push(index),
-  );
+  let line: number[] = [];
+  const lines = [line];
+  for (let index = 0; index < tokens.length; index++) {
+    if (tokens[index]?.terms[0] === "newline") lines.push((line = []));
+    else line.push(index);
+  }
   return lines;
 }

@@ -20,10 +20,10 @@ const DWT_TO_DRAFT: Term[] = [
 const COLUMNS: Term[] = ["otherLength", "draft", "dwt", "otherTonnage", "tpc"];
 
 function isBesideSeason(tokens: Token[], index: number): boolean {
-  const after = tokens[skip(tokens, index + 1, 1, "open")];
+  const after = tokens[skip(tokens, index + 1, 1, ["open"])];
   return (
     isAny(after, SEASONS) ||
-    isAny(tokens[skip(tokens, index - 1, -1, "colon", "dash", "close")], SEASONS)
+    isAny(tokens[skip(tokens, index - 1, -1, ["colon", "dash", "close"])], SEASONS)
   );
 }
 
@@ -60,7 +60,7 @@ function claimByPlace(tokens: Token[], claims: Claim[]): Claim[] {
         claim("draft", index);
       continue;
     }
-    const next = skip(tokens, index + 1, 1, ...DWT_TO_DRAFT);
+    const next = skip(tokens, index + 1, 1, DWT_TO_DRAFT);
     const isOn = is(tokens[next - 1], "on");
     const isForSeason = isAny(tokens[next + 1], SEASONS);
     const isRow = besideSeason && next === index + 1 && hasDecimals(next);

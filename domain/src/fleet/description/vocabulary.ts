@@ -28,7 +28,7 @@ const PARTICULARS = {
   imo: "imo, lloyds, lloyd's, lr/imo, imo/lr",
   dwt: "dwt, d w t, dw, dwat, dwt all told, deadweight, dead weight, dead-weight, deadwt, deadweight tonnage, deadweight all told, tdw, tdwat, mtdw, mtdwt, mdwt, dwts, dwmt, sdwt, sdw, s dwt",
   draft: "draft, draught, drft, dft, dr, sswd, sdraft",
-  loa: "loa, l o a, length, length overall, length over all, length oa, length o a, length o/a, overall length, lenght",
+  loa: "loa, l o a, length, length overall, length over all, length oa, length o a, length o/a, length (oa), length (o a), length (overall), overall length, lenght",
   grain: "grain, grn, gr",
   bale: "bale, bales, ble, bl, ba, bal",
   constants: "constant, constants, const, consts, cnst",
@@ -37,7 +37,7 @@ const PARTICULARS = {
   // Figures that we do not keep. They are named so that they claim their own numbers.
   beam: "beam, bm, breadth, width, brdth",
   otherLength:
-    "lbp, lpp, bp, length bp, length b p, length between perpendiculars, length between, hatch length, hold length, parallel body length, registered length, length of, deck length, max loa, loa restriction, draft restriction, draft limit, draft at berth, berth draft, port draft, depth, dm, freeboard, air draft, air draught, airdraft, ktm, ballast draft, ballast draught, draft ballast, draft in ballast, light draft, lightship draft, arrival draft, outreach",
+    "lbp, lpp, bp, length bp, length b p, length (bp), length (b p), length between perpendiculars, length between, hatch length, hold length, parallel body length, registered length, length of, deck length, max loa, loa restriction, draft restriction, draft limit, draft at berth, berth draft, port draft, draft at disport, draft at loadport, depth, dm, freeboard, air draft, air draught, airdraft, ktm, ballast draft, ballast draught, draft ballast, draft in ballast, light draft, lightship draft, arrival draft, departure draft, sailing draft, present draft, current draft, draft fwd, draft forward, draft aft, fwd draft, forward draft, aft draft, outreach",
   otherTonnage:
     "gt, grt, nt, nrt, gross, net, nett, gross tonnage, net tonnage, scnt, scnrt, scgt, pcnt, pcums, suez, dwcc, dwc, dwt cc, cargo deadweight, deadweight cargo capacity, lightship, lightweight, light ship, ldt, lwt, displacement, displ, intake",
   tpc: "tpc, tpi, tpcm",
@@ -49,7 +49,7 @@ const PARTICULARS = {
 const LOAD_LINES = {
   summer: "summer, ssw, s s w, sswd, sw, salt water, saltwater, sdwt, sdw, s dwt, s/w/t, s/t/w",
   otherLoadLine:
-    "winter, wntr, wsw, wna, tropical, tropic, trop, tsw, tfw, tropical sw, winter sw, tropical salt water, winter salt water, fresh, fresh water, freshwater, fw, sfw, summer fw, summer fresh, summer fresh water, brackish, timber, lumber, summer timber, timber summer, design, designed, lakes",
+    "winter, wntr, wsw, wna, tropical, tropic, trop, tsw, tfw, tropical sw, winter sw, tropical salt water, winter salt water, fresh, fresh water, freshwater, fw, sfw, summer fw, summer fresh, summer fresh water, brackish, timber, lumber, summer timber, timber summer, design, designed, lakes, panama canal, old panama, assigned, reduced",
 };
 
 const PERFORMANCE = {
@@ -93,6 +93,8 @@ const MARKS = {
   on: "on, at, @",
   times: "x, ×",
   or: "or",
+  /** Plain words, although they hold one of ours. */
+  word: "last port, next port, open port, port said, port state, grain fitted, grain clean, grain loading, grain booklet",
   ship: "mv, m/v, m v, ms, m/s, mt, m/t, m t",
   name: "name, vessel, vsl, ship, vessel name, vessel's name, vessels name, ship name, ship's name, name of vessel, name of ship",
   /** Words that say nothing about the figure beside them. */
@@ -108,11 +110,10 @@ export type Particular = keyof typeof PARTICULARS;
 export type Term = keyof typeof SPELLINGS | "word" | "number" | "stop" | "newline";
 
 export const UNIT_TERMS = Object.keys(UNITS) as Unit[];
-export const PARTICULAR_TERMS = Object.keys(PARTICULARS) as Particular[];
 
-export function listSpellings(): [spelling: string, term: Term][] {
-  return Object.entries(SPELLINGS).flatMap(([term, spellings]) =>
-    spellings.split(", ").map((spelling): [string, Term] => [spelling, term as Term]),
+export function listSpellings(): { spelling: string; term: Term }[] {
+  return (Object.keys(SPELLINGS) as (keyof typeof SPELLINGS)[]).flatMap((term) =>
+    SPELLINGS[term].split(", ").map((spelling) => ({ spelling, term })),
   );
 }
 

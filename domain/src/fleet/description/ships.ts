@@ -1,0 +1,170 @@
+import { isImoNumber } from "../imo";
+import { nameKey } from "../sameShip";
+import { claimNumbers } from "./labels";
+import { offSeason } from "./loadLine";
+import { convert } from "./measure";
+import { findNames, guessName, withoutNames, type Naming } from "./names";
+import { looksLikeYear, valueAs, type Claim } from "./particulars";
+import { is, tokenize, type Token } from "./tokens";
+
+/** The part of a text that is about one ship. Its claims index its own tokens. */
+export interface Passage {
+  name: Naming | null;
+  tokens: Token[];
+  claims: Claim[];
+}
+
+interface Text extends Omit<Passage, "name"> {
+  source: string;
+}
+
+/** The token at which the text turns to a ship. */
+interface Turn {
+  first: number;
+  name: Naming | null;
+}
+
+/** A figure of which a ship has only one, and the first tokens of its line and its clause. */
+interface Mark extends Claim {
+  value: number;
+  line: number;
+  clause: number;
+}
+
+/** How far two mentions of one figure may differ, by rounding. */
+const ROUNDING: Partial<Record<Claim["particular"], number>> = { imo: 0, dwt: 0.002, loa: 0.005 };
+const ROUNDING_OF_THOUSANDS = 0.03;
+const MAX_HEADING_TOKENS = 8;
+
+function findMarks({ tokens, claims }: Text): Mark[] {
+  const seasonal = offSeason(tokens, claims);
+  let [line, clause, passed] = [0, 0, 0];
+  return claims.flatMap((claim) => {
+    const { particular, number } = claim;
+    const token = tokens[number] as Token;
+    if (!(particular in ROUNDING) || seasonal.has(number) || looksLikeYear(token)) return [];
+    if (particular === "imo" && !isImoNumber(token.text)) return [];
+    // A bare "length" may be a hold's.
+    if (tokens[claim.label]?.text === "length") return [];
+    for (; passed < number; passed++) {
+      if (is(tokens[passed], "newline")) line = passed + 1;
+      if (is(tokens[passed], "newline", "comma", "colon")) clause = passed + 1;
+    }
+    return { ...claim, value: convert(valueAs(particular, token) ?? 0, token.unit), line, clause };
+  });
+}
+
+function differ({ tokens }: Text, one: Mark, other: Mark): boolean {
+  const isRough = [one, other].some(({ number }) => tokens[number]?.unit === "k");
+  const room = isRough ? ROUNDING_OF_THOUSANDS : (ROUNDING[one.particular] ?? 0);
+  return one.clause !== other.clause && Math.abs(one.value - other.value) > one.value * room;
+}
+
+/** Whether the line comes first, or after an empty line or a rule of dashes. */
+function opensParagraph({ source, tokens }: Text, line: number): boolean {
+  const start = tokens[line]?.start ?? 0;
+  return (
+    line === 0 || /\n[^\p{L}\d\n]*\n[^\n]*$/u.test(source.slice(Math.max(0, start - 200), start))
+  );
+}
+
+/** The last name that heads a paragraph between the token at `after` and a mark. */
+function headingBefore(text: Text, after: number, mark: Mark): Naming | null {
+  for (let line = mark.line; line > after; line--) {
+    if (line > 0 && !is(text.tokens[line - 1], "newline")) continue;
+    const name = opensParagraph(text, line) && guessName(text.source, text.tokens, line);
+    if (name) return name;
+  }
+  return null;
+}
+
+/** The name that opens a mark's clause or line, or stands alone on the line above it. */
+function nameBeside({ source, tokens }: Text, { line, clause }: Mark): Naming | null {
+  let above = line - 1;
+  while (above > 0 && line - above < MAX_HEADING_TOKENS && !is(tokens[above - 1], "newline"))
+    above--;
+  const heading =
+    above === 0 || is(tokens[above - 1], "newline") ? guessName(source, tokens, above) : null;
+  return (
+    guessName(source, tokens, clause) ??
+    guessName(source, tokens, line) ??
+    (heading?.last === line - 2 ? heading : null)
+  );
+}
+
+/**
+ * A second deadweight, length or IMO number is another ship's if a name heads it, or if it is laid
+ * out as the first one was. Otherwise it is left to become a question.
+ */
+function turnBetween(text: Text, earlier: Mark, mark: Mark): Turn | null {
+  const name =
+    headingBefore(text, earlier.number, mark) ??
+    (nameBeside(text, earlier) && nameBeside(text, mark));
+  if (name) return { first: name.first, name };
+  const areAlike = opensParagraph(text, earlier.line) && opensParagraph(text, mark.line);
+  return areAlike ? { first: mark.line, name: null } : null;
+}
+
+/** Every turn to a ship, whether or not an "MV" announces her. */
+function findTurns(text: Text, announced: Naming[]): Turn[] {
+  const marks = findMarks(text);
+  const turns: Turn[] = [];
+  const ahead: Turn[] = announced.map((name) => ({ first: name.first, name })).reverse();
+  const nextAnnounced = () => ahead[ahead.length - 1]?.first ?? Infinity;
+  const [opening] = marks;
+  if (opening && opening.number < nextAnnounced()) {
+    // Figures above the first "MV", as in a subject line, are another ship's only if hers differ.
+    const hers = marks.find(
+      ({ particular, number }) => particular === opening.particular && number > nextAnnounced(),
+    );
+    const isApart = announced.length === 0 || (hers && differ(text, opening, hers));
+    if (isApart)
+      turns.push({ first: 0, name: headingBefore(text, -1, opening) ?? nameBeside(text, opening) });
+  }
+
+  const latest = new Map<string, Mark>();
+  for (const mark of marks) {
+    while (nextAnnounced() < mark.number) turns.push(ahead.pop() as Turn);
+    const earlier = latest.get(mark.particular);
+    latest.set(mark.particular, mark);
+    const since = turns[turns.length - 1]?.first ?? 0;
+    const turn =
+      earlier &&
+      earlier.number >= since &&
+      differ(text, earlier, mark) &&
+      turnBetween(text, earlier, mark);
+    if (turn && turn.first > earlier.number) turns.push(turn);
+  }
+  return [...turns, ...ahead.reverse()];
+}
+
+/** One passage a ship. A list may name her once among the others and again over her particulars. */
+function gather({ tokens, claims }: Text, turns: Turn[]): Passage[] {
+  const passages = new Map<string | number, Passage>();
+  let next = 0;
+  turns.forEach(({ first, name }, place) => {
+    const key = name ? nameKey(name.text) : place;
+    const passage = passages.get(key) ?? { name, tokens: [], claims: [] };
+    passages.set(key, passage);
+    const end = turns[place + 1]?.first ?? tokens.length;
+    const shift = passage.tokens.length - first;
+    for (let index = first; index < end; index++) passage.tokens.push(tokens[index] as Token);
+    for (; (claims[next]?.number ?? Infinity) < end; next++) {
+      const { particular, label, number } = claims[next] as Claim;
+      if (Math.min(label, number) < first || label >= end) continue;
+      passage.claims.push({ particular, label: label + shift, number: number + shift });
+    }
+  });
+  return [...passages.values()];
+}
+
+/** The text as a whole, and cut into a passage for each ship that it turns to. */
+export function findPassages(source: string): { whole: Passage; listed: Passage[] } {
+  const written = tokenize(source);
+  const announced = findNames(source, written);
+  const tokens = withoutNames(written, announced);
+  const text = { source, tokens, claims: claimNumbers(tokens) };
+  const turns = findTurns(text, announced);
+  const name = announced[0] ?? turns[0]?.name ?? guessName(source, tokens, 0);
+  return { whole: { name, tokens, claims: text.claims }, listed: gather(text, turns) };
+}
