@@ -2,7 +2,7 @@ import MaterialIcons from "@expo/vector-icons/MaterialIcons";
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { format, parseISO } from "date-fns";
 import { useState, type PropsWithChildren } from "react";
-import { Button, Modal, Platform, Pressable, StyleSheet, Text, View } from "react-native";
+import { Button, Keyboard, Modal, Platform, Pressable, StyleSheet, Text, View } from "react-native";
 import type { ClockPickerProps, DayPickerProps } from "./controls";
 
 interface PickerButtonProps extends Omit<DayPickerProps, "value" | "onChange"> {
@@ -21,6 +21,7 @@ function PickerButton(props: PropsWithChildren<PickerButtonProps>) {
     onBlur?.();
   };
   const open = (): void => {
+    Keyboard.dismiss();
     const value = new Date(`${opensAt}:00Z`);
     if (Platform.OS !== "android") return setTurned(value);
     DateTimePickerAndroid.open({

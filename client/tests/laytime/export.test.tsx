@@ -2,7 +2,7 @@ import { resultOf } from "@maritime/domain/laytime/calculate";
 import { finalised } from "@maritime/domain/laytime/finalise";
 import { laytimeSchema } from "@maritime/domain/laytime/laytime";
 import { act, renderHook } from "@testing-library/react-native";
-import { printToFileAsync } from "expo-print";
+import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { useExport } from "@/laytime/hooks/useExport";
 import { CALL, TERMS } from "../../../domain/tests/laytime/examples";
@@ -15,7 +15,7 @@ jest.mock("@/platform/systemAlert", () => ({
     dismiss?.onPress();
   },
 }));
-jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
+jest.mock("expo-print", () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-file-system", () => ({
   Paths: { cache: "file:///cache" },
@@ -71,6 +71,12 @@ test("a share sheet that never answers leaves Export usable", async () => {
   act(tap);
   await wait(2000);
   expect(shareAsync).toHaveBeenCalledTimes(2);
+
+  jest.mocked(shareAsync).mockRejectedValue({ code: "ERR_SHARING_IN_PROGRESS" });
+  act(tap);
+  await wait(0);
+  expect(printAsync).toHaveBeenCalledWith({ uri: "file:///cache/Laytime Aurora.pdf" });
+  expect(mockAlert).not.toHaveBeenCalled();
 });
 
 test("a failure is shown, and Export can be tried again", async () => {
