@@ -8,9 +8,8 @@ import {
   type SheetLine,
 } from "@maritime/domain/laytime/statement";
 import { EVENT_TERMS, RULE_TERMS } from "@maritime/domain/laytime/terms";
-import { callTitle, formatDuration } from "@maritime/domain/laytime/wording";
+import { callTitle, formatDuration, holidayList, momentOf } from "@maritime/domain/laytime/wording";
 import { formatPlain, NO_VALUE } from "@maritime/domain/numbers/format";
-import { formatDate, formatWallClock } from "@maritime/domain/time/wallClock";
 import { formatOffset } from "@maritime/domain/time/zone";
 import { markup, type Markup } from "./markup";
 
@@ -29,13 +28,6 @@ export function fact(label: string, value: string | null | false, wide = false):
   return markup`<div class="fact${wide && " wide"}"><dt>${label}</dt><dd>${value}</dd></div>`;
 }
 
-export function holidayList(dates: readonly string[]): string {
-  const inOrder = [...new Set(dates)].sort();
-  return inOrder.map((date) => formatDate(date, "d MMM yyyy")).join(", ");
-}
-
-const moment = (time: string | null) => (time === null ? NO_VALUE : formatWallClock(time));
-
 function callFacts(call: LaytimeCall, { allowed, sheet }: CallResult, laytime: Laytime): Markup {
   const offset = sheet ? ` (${formatOffset(sheet.offset)})` : "";
   const basis =
@@ -45,11 +37,11 @@ function callFacts(call: LaytimeCall, { allowed, sheet }: CallResult, laytime: L
   const arrivedOnDemurrage = sheet?.available === 0 && sheet.rows.length > 0;
   const unexpired = arrivedOnDemurrage ? "At an earlier call" : "No";
   return markup`<dl class="facts">${[
-    fact("NOR tendered", moment(call.norTendered)),
+    fact("NOR tendered", momentOf(call.norTendered)),
     fact("Port time", call.tz === null ? NO_VALUE : call.tz.replace(/_/g, " ") + offset),
-    fact("Commenced", moment(call.commencement)),
+    fact("Commenced", momentOf(call.commencement)),
     fact("Time allowed", formatDuration(allowed) + basis),
-    fact("Completed", moment(call.completed)),
+    fact("Completed", momentOf(call.completed)),
     fact("Laytime expired", sheet && (expiryOf(sheet) ?? unexpired)),
     fact("Pool at the start", laytime.reversible && sheet && formatDuration(sheet.available)),
     fact("Rule here", call.rule && RULE_TERMS[call.rule].label, true),
@@ -98,7 +90,7 @@ function otherEvents(call: LaytimeCall, sheet: TimeSheet | null): Markup {
     .filter((_, index) => !named.has(index))
     .map(
       ({ type, from, to, remark }) =>
-        markup`<li>${EVENT_TERMS[type].label}, ${moment(from)} to ${moment(to)}${
+        markup`<li>${EVENT_TERMS[type].label}, ${momentOf(from)} to ${momentOf(to)}${
           remark !== "" && markup` · <bdi class="remark">${remark}</bdi>`
         }</li>`,
     );

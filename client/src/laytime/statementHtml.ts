@@ -2,10 +2,16 @@ import type { Laytime } from "@maritime/domain/laytime/laytime";
 import type { LaytimeResult } from "@maritime/domain/laytime/result";
 import { assumptionsOf } from "@maritime/domain/laytime/statement";
 import { RULE_TERMS } from "@maritime/domain/laytime/terms";
-import { callTitle, formatDuration, formatSum, whoPays } from "@maritime/domain/laytime/wording";
+import {
+  callTitle,
+  formatDuration,
+  formatSum,
+  holidayList,
+  whoPays,
+} from "@maritime/domain/laytime/wording";
 import { formatFixed, NO_VALUE } from "@maritime/domain/numbers/format";
 import { markup, type Markup } from "./markup";
-import { callSection, fact, holidayList, type StatementSource } from "./statementCall";
+import { callSection, fact, type StatementSource } from "./statementCall";
 import { statementStyle } from "./statementStyle";
 
 /** Short enough, in any script, for a file system's 255 bytes. */

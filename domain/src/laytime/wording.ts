@@ -1,5 +1,6 @@
 import { formatFixed, formatPlain, NO_VALUE, type DecimalMark } from "../numbers/format";
 import { roundTo } from "../numbers/round";
+import { formatDate, formatWallClock } from "../time/wallClock";
 import type { Laytime, LaytimeCall } from "./laytime";
 
 /** How the screens and the statement write a calculation's names, times and money. */
@@ -28,6 +29,15 @@ export function formatSum(sum: number | null, currency: string, mark: DecimalMar
   if (sum === null) return NO_VALUE;
   const figure = roundTo(sum, 2) === sum ? formatFixed(sum, 2, mark) : formatPlain(sum, mark, 8);
   return `${currency} ${figure}`;
+}
+
+export function momentOf(time: string | null): string {
+  return time === null ? NO_VALUE : formatWallClock(time);
+}
+
+export function holidayList(dates: readonly string[]): string {
+  const inOrder = [...new Set(dates)].sort();
+  return inOrder.map((date) => formatDate(date, "d MMM yyyy")).join(", ");
 }
 
 export function whoPays(net: number): string {

@@ -5,7 +5,7 @@ import { CALL_KINDS } from "@maritime/domain/laytime/wording";
 import { useWatch } from "react-hook-form";
 import { NumberField, SegmentedField } from "@/forms/fields";
 import { duration, wholeTime } from "@/laytime/figures";
-import { useLaytimeForm } from "@/laytime/hooks/useLiveLaytime";
+import { faultAt, useLaytimeForm } from "@/laytime/hooks/useLiveLaytime";
 import { SelectRow } from "@/ui/inputs/choiceRows";
 import { Section } from "@/ui/Section";
 import { EventList } from "./EventList";
@@ -49,6 +49,8 @@ export function CallFields({ position, live }: { position: number; live: LiveLay
     completed: wholeTime(completed),
   });
   const times = { zone, faults: live.faults };
+  // A field of the other basis stays in view for as long as it would stop a save.
+  const atFault = (name: string) => faultAt(live.unreadable, "ports", position, name) !== undefined;
 
   return (
     <>
@@ -61,7 +63,7 @@ export function CallFields({ position, live }: { position: number; live: LiveLay
           label="Allowed as"
           options={BASES}
         />
-        {basis === "rate" ? (
+        {(basis === "rate" || atFault("cargoT") || atFault("rateTpd")) && (
           <>
             <NumberField control={control} name={`${at}.cargoT`} label="Cargo" unit="t" />
             <NumberField
@@ -72,7 +74,8 @@ export function CallFields({ position, live }: { position: number; live: LiveLay
               hint={allowed}
             />
           </>
-        ) : (
+        )}
+        {(basis !== "rate" || atFault("allowedHours")) && (
           <NumberField
             control={control}
             name={`${at}.allowedHours`}

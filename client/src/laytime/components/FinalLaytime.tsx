@@ -2,7 +2,7 @@ import { resultOf } from "@maritime/domain/laytime/calculate";
 import { asDraft } from "@maritime/domain/laytime/finalise";
 import type { Laytime } from "@maritime/domain/laytime/laytime";
 import { RULE_TERMS } from "@maritime/domain/laytime/terms";
-import { formatSum, laytimeTitle } from "@maritime/domain/laytime/wording";
+import { formatSum, holidayList, laytimeTitle } from "@maritime/domain/laytime/wording";
 import { NO_VALUE } from "@maritime/domain/numbers/format";
 import { useMemo, type ReactNode } from "react";
 import { useExport } from "@/laytime/hooks/useExport";
@@ -55,6 +55,7 @@ export function FinalLaytime({
           <ValueRow label="Demurrage a day" value={daily(laytime.demurrageRate)} />
           <ValueRow label="Despatch a day" value={daily(result?.despatchRate ?? null)} />
           <ValueRow label="Reversible" value={laytime.reversible ? "Yes" : "No"} />
+          <ValueRow label="Holidays" value={holidayList(laytime.holidays) || "None"} />
         </Section>
         {deleteButton}
       </ScrollBody>

@@ -1,8 +1,9 @@
 import { stillNeeded } from "@maritime/domain/laytime/finalise";
-import type { Laytime } from "@maritime/domain/laytime/laytime";
+import type { Laytime, LaytimeCall } from "@maritime/domain/laytime/laytime";
 import type { CallResult, LaytimeResult } from "@maritime/domain/laytime/result";
 import { expiryOf, settlementOf } from "@maritime/domain/laytime/statement";
-import { callTitle } from "@maritime/domain/laytime/wording";
+import { RULE_TERMS } from "@maritime/domain/laytime/terms";
+import { callTitle, holidayList, momentOf } from "@maritime/domain/laytime/wording";
 import { NO_VALUE } from "@maritime/domain/numbers/format";
 import { memo } from "react";
 import { View } from "react-native";
@@ -59,6 +60,7 @@ function CallResults({ outcome, laytime, result }: Props & { outcome: CallResult
   return (
     <View role="group" aria-label={`Result for ${callTitle(call)}`}>
       <Section title={callTitle(call)} folded={folded}>
+        {laytime.status === "final" && <FrozenInputs call={call} />}
         <ValueRow label="Time allowed" value={duration(allowed)} />
         {laytime.reversible && (
           <ValueRow label="Pool at the start" value={duration(sheet.available)} />
@@ -69,5 +71,20 @@ function CallResults({ outcome, laytime, result }: Props & { outcome: CallResult
         {sheet.rows.length > 0 && <TimeSheetRows sheet={sheet} call={call} />}
       </Section>
     </View>
+  );
+}
+
+/** A final calculation has no form, so its results show what they were worked from. */
+function FrozenInputs({ call }: { call: LaytimeCall }) {
+  return (
+    <>
+      <ValueRow label="NOR tendered" value={momentOf(call.norTendered)} />
+      <ValueRow label="Commenced" value={momentOf(call.commencement)} />
+      <ValueRow label="Completed" value={momentOf(call.completed)} />
+      {call.rule && <ValueRow label="Rule here" value={RULE_TERMS[call.rule].label} />}
+      {call.holidays.length > 0 && (
+        <ValueRow label="Holidays here" value={holidayList(call.holidays)} />
+      )}
+    </>
   );
 }
