@@ -103,3 +103,82 @@ test("the sidebar asks too, and Back returns to the tool before", async ({ newDe
   await go("Home");
   await expect(button(page, "Add your first vessel")).toBeVisible();
 });
+
+test("each tab keeps its own typing, and is told when the record changes under it", async ({
+  device: { page, context },
+}) => {
+  await page.goto("/fleet/new");
+  await fillIn(page, VESSEL);
+  const other = await context.newPage();
+  await other.goto("/fleet/new");
+  await fillIn(other, { Deadweight: 58_000 });
+  await expect(labelled(other, "Name")).toHaveValue("");
+  for (const tab of [page, other]) await tab.reload();
+  await expect(labelled(page, "Name")).toHaveValue("Test One");
+  await expect(labelled(other, "Deadweight")).toHaveValue("58,000");
+
+  await button(page, "Save").click();
+  await button(page, "Edit").click();
+  await fillIn(page, { "Laden speed": 13 });
+  await other.goto(page.url());
+  await fillIn(other, { Name: "Test Two" });
+  await button(other, "Save").click();
+  await expect(shown(page, "This was changed elsewhere")).toBeVisible();
+  await expect(labelled(page, "Laden speed")).toHaveValue("13");
+  await review(page, "form-overtaken");
+  await button(page, "Discard mine").click();
+  await button(page, "Discard").click();
+  await expect(labelled(page, "Name")).toHaveValue("Test Two");
+});
+
+test("what is typed during a first save stays with that record", async ({ device: { page } }) => {
+  await page.goto("/laytime/new");
+  await fillIn(page, { "Vessel name": "Aurora" });
+  await page.evaluate(() => {
+    const { promise, resolve } = Promise.withResolvers<void>();
+    const request = navigator.locks.request.bind(navigator.locks) as (...all: unknown[]) => unknown;
+    Object.assign(navigator.locks, {
+      request: (...all: unknown[]) => promise.then(() => request(...all)),
+    });
+    addEventListener("writable", () => resolve());
+  });
+  await button(page, "Save").click();
+  await fillIn(page, { "Demurrage rate": 9000 });
+  await page.evaluate(() => dispatchEvent(new Event("writable")));
+  await expect(page.getByRole("heading", { name: "Aurora" })).toBeVisible();
+  await review(page, "form-typed-during-save");
+  await expect(shown(page, "changed elsewhere")).toBeHidden();
+
+  await page.reload();
+  await expect(labelled(page, "Demurrage rate")).toHaveValue("9,000");
+  await page.goto("/laytime/new");
+  await review(page, "form-fresh");
+  await expect(labelled(page, "Vessel name")).toHaveValue("");
+});
+
+test("an error steals no click, and a half-typed date or short year is refused", async ({
+  device: { page },
+}) => {
+  await page.goto("/laytime/new");
+  // The error that appears on leaving a field moves the rows below, but must not steal the click.
+  await fillIn(page, { "Demurrage rate": "x" });
+  await labelled(page, "Reversible").click({ delay: 100 });
+  await expect(shown(page, /^This is not a number/)).toBeVisible();
+  await expect(labelled(page, "Reversible")).toBeChecked();
+  await fillIn(page, { "Demurrage rate": 9000 });
+
+  for (const day of ["2026-06-15", "2026-12-25"]) await labelled(page, "Add a holiday").fill(day);
+  await labelled(page, "Holiday 1").pressSequentially("0707");
+  await expect(labelled(page, "Holiday 1")).toHaveValue("2026-07-07");
+  await expect(labelled(page, "Holiday 2")).toHaveValue("2026-12-25");
+
+  for (const keys of ["0808", "080826"]) {
+    await labelled(page, "Add a holiday").pressSequentially(keys);
+    await button(page, "Save").click();
+    await expect(shown(page, /^Enter the whole date/)).toBeVisible();
+    await expect(shown(page, /^Not saved/)).toBeVisible();
+    await button(page, "Clear Holiday 3").click();
+  }
+  await button(page, "Save").click();
+  await expect(button(page, "Delete calculation")).toBeVisible();
+});

@@ -1,6 +1,6 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useCallback, useRef, type PropsWithChildren } from "react";
+import { useCallback, useRef, type PropsWithChildren, type ReactNode } from "react";
 import { FormProvider } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/ui/Button";
@@ -15,7 +15,7 @@ import { Sheet } from "@/ui/Sheet";
 import type { Editor } from "./useEditor";
 
 interface FormProps<Value> {
-  editor: Editor<Value> & { missing?: boolean };
+  editor: Editor<Value> & { missing?: boolean; orphaned?: boolean };
   /** Null for a form that cannot be saved just now, such as a final statement. */
   saveLabel?: string | null;
 }
@@ -41,7 +41,27 @@ function SaveButton<Value>({ editor, saveLabel = "Save" }: FormProps<Value>) {
   );
 }
 
-/** Connects the fields inside it to the editor, under any word on a failed save or restored typing. */
+function noticeFor<Value>(editor: FormProps<Value>["editor"]): ReactNode {
+  if (editor.failure) return <Notice status="danger">Not saved. {editor.failure}</Notice>;
+  if (editor.orphaned || editor.overtaken) {
+    return (
+      <Notice status="warning" action={{ label: "Discard mine", onPress: () => mayLeave(editor) }}>
+        {editor.orphaned
+          ? "This was deleted elsewhere. Save to keep your version."
+          : "This was changed elsewhere after you began. Your version lacks that change."}
+      </Notice>
+    );
+  }
+  return (
+    editor.restored && (
+      <Notice action={{ label: "Discard them", onPress: editor.revert }}>
+        Your unsaved changes were kept.
+      </Notice>
+    )
+  );
+}
+
+/** Connects the fields inside it to the editor, under any word on a failed save or kept typing. */
 export function FormScope<Value>({ editor, children }: PropsWithChildren<FormProps<Value>>) {
   const latest = useRef(editor);
   latest.current = editor;
@@ -50,19 +70,10 @@ export function FormScope<Value>({ editor, children }: PropsWithChildren<FormPro
     return (
       <EmptyState message="This record is not on this device. It was deleted, or has yet to sync." />
     );
+  const notice = noticeFor(editor);
   return (
     <FormProvider {...editor.form}>
-      {(editor.failure ?? editor.restored) && (
-        <View style={styles.notice}>
-          {editor.failure ? (
-            <Notice status="danger">Not saved. {editor.failure}</Notice>
-          ) : (
-            <Notice action={{ label: "Discard them", onPress: editor.revert }}>
-              Your unsaved changes were kept.
-            </Notice>
-          )}
-        </View>
-      )}
+      {notice && <View style={styles.notice}>{notice}</View>}
       <SubmitContext value={submit}>
         <UnfoldContext value={editor.refusals}>{children}</UnfoldContext>
       </SubmitContext>

@@ -5,6 +5,7 @@ import {
   type FieldValues,
   type RefCallBack,
 } from "react-hook-form";
+import { afterPress } from "@/platform/afterPress";
 import {
   SegmentedRow,
   SelectRow,
@@ -51,7 +52,7 @@ export function useField<Values extends FieldValues, Value>(
       field.onChange(value);
       props.onChange?.(value);
     },
-    onBlur: field.onBlur,
+    onBlur: () => afterPress(field.onBlur),
     ref: field.ref,
   };
 }

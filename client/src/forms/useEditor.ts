@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import {
   useForm,
   type Control,
@@ -11,8 +11,8 @@ import {
 } from "react-hook-form";
 import type * as z from "zod";
 import { reasonOf } from "@/ui/dialog";
-import { draftSlot } from "./drafts";
 import { listErrors, sameTyping, type Typed } from "./typed";
+import { useDraft } from "./useDraft";
 
 export type FormValues<Value> = Typed<Value> & FieldValues;
 
@@ -36,6 +36,8 @@ export interface Editor<Value> {
   saving: boolean;
   /** The form shows typing that was left unsaved last time. */
   restored: boolean;
+  /** What is stored has changed since this typing began, in another tab or on another device. */
+  overtaken: boolean;
   /** Why the last save did not happen. */
   failure: string | null;
   /** How many saves the schema has refused. */
@@ -57,14 +59,19 @@ export function useEditor<Value, Base = never>(options: EditorOptions<Value, Bas
     resolver: zodResolver(schema) as unknown as Resolver<Values>,
     mode: "onTouched",
   });
-  const slot = useMemo(
-    () => (draftKey === null ? null : draftSlot<{ values: Values; base?: Base }>(draftKey)),
-    [draftKey],
-  );
+  const keep = useDraft<{ values: Values; base?: Base }>(draftKey, (draft) => {
+    if (sameTyping(draft.values, opened.stored)) return keep(null);
+    opened.base = draft.base;
+    form.reset(draft.values, { keepDefaultValues: true });
+    noteChange();
+    setRestored(true);
+  });
   const opened = useRef({
     initial,
     base,
     stored: initial as unknown,
+    /** What was stored when the typing began. Null after a save, until its outcome is seen. */
+    known: initial as unknown,
     dirty: false,
     saving: false,
     errorPaths: [] as string[],
@@ -72,13 +79,14 @@ export function useEditor<Value, Base = never>(options: EditorOptions<Value, Bas
   const [dirty, setDirty] = useState(false);
   const [saving, setSaving] = useState(false);
   const [restored, setRestored] = useState(false);
+  const [overtaken, setOvertaken] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
   const [refusals, setRefusals] = useState(0);
 
   function noteChange(): void {
     const values = form.getValues();
     const changed = !sameTyping(values, opened.stored);
-    if (changed || opened.dirty) slot?.write(changed ? { values, base: opened.base } : null);
+    if (changed || opened.dirty) keep(changed ? { values, base: opened.base } : null);
     setDirty((opened.dirty = changed));
     if (!changed) setRestored(false);
   }
@@ -111,18 +119,11 @@ export function useEditor<Value, Base = never>(options: EditorOptions<Value, Bas
     };
   }, [form, opened]);
 
-  const restore = useEffectEvent((draft: { values: Values; base?: Base } | null) => {
-    if (!draft || opened.dirty) return;
-    if (sameTyping(draft.values, opened.stored)) return slot?.write(null);
-    opened.base = draft.base;
-    form.reset(draft.values, { keepDefaultValues: true });
-    noteChange();
-    setRestored(true);
-  });
-  useEffect(() => void slot?.read().then((draft) => restore(draft)), [slot]);
-
   const follow = useEffectEvent(() => {
-    if (opened.dirty || opened.saving) return;
+    if (opened.saving) return;
+    if (!opened.dirty || !opened.known) opened.known = initial;
+    setOvertaken(!sameTyping(initial, opened.known));
+    if (opened.dirty) return;
     if (!sameTyping(initial, opened.initial)) revert();
     else if (opened.stored === opened.initial) opened.base = base;
   });
@@ -131,7 +132,7 @@ export function useEditor<Value, Base = never>(options: EditorOptions<Value, Bas
   async function store(value: Value, typed: unknown): Promise<Value> {
     opened.base = (await options.onSave(value, opened.base)) ?? undefined;
     // Anything typed while the write was under way still counts as a change.
-    opened.stored = typed;
+    Object.assign(opened, { stored: typed, known: null });
     noteChange();
     setRestored(false);
     options.onSaved?.(value);
@@ -165,6 +166,7 @@ export function useEditor<Value, Base = never>(options: EditorOptions<Value, Bas
     dirty,
     saving,
     restored,
+    overtaken,
     failure,
     refusals,
     save,

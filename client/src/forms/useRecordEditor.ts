@@ -28,6 +28,8 @@ export interface RecordEditor<Name extends Collection> extends Editor<RecordOf<N
   record: RecordOf<Name> | undefined;
   /** An id was given, but the device has no such record. */
   missing: boolean;
+  /** The record is gone, and the form still holds changes to it. */
+  orphaned: boolean;
   /** Confirms by name, deletes, and says whether it did. */
   remove: (name: string, message?: string) => Promise<boolean>;
 }
@@ -70,5 +72,12 @@ export function useRecordEditor<Name extends Collection>(
     return deleted;
   }
 
-  return { ...editor, record, missing: givenId !== undefined && !record && !editor.dirty, remove };
+  const gone = givenId !== undefined && !record;
+  return {
+    ...editor,
+    record,
+    missing: gone && !editor.dirty,
+    orphaned: gone && editor.dirty,
+    remove,
+  };
 }

@@ -2,6 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { DateTimeRow } from "@/ui/inputs/dateRows";
+import { SubmitContext } from "@/ui/inputs/FieldFrame";
 
 /** Opens the phone's own picker, checks where it opened, and turns it to `picked`. */
 function pick(control: RegExp, opensAt: string, picked: string) {
@@ -21,4 +22,15 @@ it("takes a wall-clock date and time from the native picker, whatever the device
   expect(onChange).toHaveBeenLastCalledWith("2026-03-29T08:00");
   pick(/^Choose NOR time/, "2000-01-01T08:00Z", "2000-01-01T02:30Z");
   expect(onChange).toHaveBeenLastCalledWith("2026-03-28T02:30");
+});
+
+it("does not save the form when the return key puts the keyboard away", () => {
+  const save = jest.fn();
+  render(
+    <SubmitContext value={save}>
+      <DateTimeRow label="NOR" value={null} onChange={jest.fn()} />
+    </SubmitContext>,
+  );
+  fireEvent(screen.getByLabelText("NOR time"), "submitEditing");
+  expect(save).not.toHaveBeenCalled();
 });

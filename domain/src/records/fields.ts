@@ -89,7 +89,13 @@ export const recordId = z
   .string({ error: "Choose one." })
   .regex(/^[A-Za-z0-9][A-Za-z0-9_-]{0,63}$/, "This is not a valid id.");
 
-export const plainDate = z.iso.date({ error: "Enter a date." });
+/** A browser's date field reads a year typed as "26" as the year 26. */
+export const plainDate = z.iso
+  .date({ error: "Enter a date.", abort: true })
+  .refine((date) => date >= "1900", {
+    error: "Enter the whole date, with a four-digit year.",
+    params: { code: "BAD_DATE" },
+  });
 
 export const currency = z
   .string({ error: "Choose a currency." })

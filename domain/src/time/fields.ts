@@ -15,7 +15,7 @@ export const wallClock = z
   })
   .overwrite((text) => tidyWallClock(text) ?? text)
   .refine((text) => text >= `${FIRST_YEAR}` && text < `${LAST_YEAR + 1}`, {
-    error: `The year must be from ${FIRST_YEAR} to ${LAST_YEAR}.`,
+    error: `Enter the whole date, with a year from ${FIRST_YEAR} to ${LAST_YEAR}.`,
     params: { code: "BAD_TIME" },
     abort: true,
   });

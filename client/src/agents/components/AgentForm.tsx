@@ -20,6 +20,7 @@ export function AgentForm({ id, portId }: { id?: string; portId?: string }) {
   const shownPortId = useAgentFilter();
   const editor = useRecordEditor("agents", {
     id,
+    draftKey: portId && `agents/${portId}`,
     blank: () => ({
       portId,
       name: "",

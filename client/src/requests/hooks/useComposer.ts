@@ -1,7 +1,7 @@
 import { messageSchema } from "@maritime/domain/requests/message";
 import { threadId } from "@maritime/domain/requests/wire";
-import { useEffect, useRef, useState } from "react";
-import { draftSlot } from "@/forms/drafts";
+import { useRef, useState } from "react";
+import { useDraft } from "@/forms/useDraft";
 import { newId } from "@/platform/ids";
 import { objectionIn } from "@/requests/actions";
 import { queueWrite } from "@/sync/hooks/useOutbox";
@@ -16,23 +16,16 @@ interface Composing {
 
 /** The message being typed in one thread. It is kept until the outbox has it. */
 export function useComposer(requestId: string, responderId: string): Composing {
-  const [slot] = useState(() => draftSlot<string>(`reply:${threadId(requestId, responderId)}`));
   const [text, show] = useState("");
   const [failure, setFailure] = useState<string | null>(null);
   const now = useRef({ text: "", isSending: false }).current;
+  const keep = useDraft(`reply:${threadId(requestId, responderId)}`, setText);
 
   function setText(next: string): void {
     show((now.text = next));
     setFailure(null);
-    slot.write(next || null);
+    keep(next || null);
   }
-
-  useEffect(() => {
-    slot.read().then(
-      (kept) => kept && now.text === "" && show((now.text = kept)),
-      () => undefined,
-    );
-  }, [slot, now]);
 
   async function send(): Promise<void> {
     if (now.isSending) return;

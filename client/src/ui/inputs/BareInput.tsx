@@ -1,5 +1,5 @@
 import { use, type Ref } from "react";
-import { TextInput, type TextInputProps } from "react-native";
+import { Platform, TextInput, type TextInputProps } from "react-native";
 import { themed, useTheme } from "@/ui/theme";
 import { SubmitContext } from "./FieldFrame";
 
@@ -11,10 +11,12 @@ interface Props extends TextInputProps {
 /** The typing area inside a field. Its frame shows the focus, by colouring the label. */
 export function BareInput({ style, invalid, ...rest }: Props) {
   const submit = use(SubmitContext);
+  // On a phone the return key is how people put the keyboard away, long before they mean to post.
+  const enterSubmits = Platform.OS === "web" && !rest.multiline;
   return (
     <TextInput
       placeholderTextColor={useTheme().textSecondary}
-      onSubmitEditing={rest.multiline ? undefined : submit}
+      onSubmitEditing={enterSubmits ? submit : undefined}
       aria-invalid={invalid}
       {...rest}
       style={[useStyles().input, style]}

@@ -4,7 +4,7 @@ import { Hairline } from "@/ui/Section";
 import { Text } from "@/ui/Text";
 import { themed } from "@/ui/theme";
 
-/** What Enter does in a one-line field. */
+/** What Enter does in a one-line field, in a browser. */
 export const SubmitContext = createContext<(() => void) | undefined>(undefined);
 
 export interface FieldProps {

@@ -1,6 +1,8 @@
+import { plainDate } from "@maritime/domain/records/fields";
 import { joinDayAndTime } from "@maritime/domain/time/typed";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { afterPress } from "@/platform/afterPress";
 import { ClockPicker, DayPicker } from "@/platform/datePickers";
 import { useTheme } from "@/ui/theme";
 import { BareInput } from "./BareInput";
@@ -16,15 +18,23 @@ export interface DateRowProps extends FieldProps {
 /** A plain date, as `YYYY-MM-DD`. */
 export function DateRow({ value, onChange, onBlur, ...field }: DateRowProps) {
   const name = field.accessibleName ?? field.label;
+  const [typing, setTyping] = useState(false);
+  const fault = value && !typing ? plainDate.safeParse(value).error?.issues[0]?.message : undefined;
   return (
-    <FieldFrame {...field} controlWidth={180}>
+    <FieldFrame {...field} error={field.error ?? fault} controlWidth={180}>
       <DayPicker
         label={name}
         value={value ?? ""}
         disabled={field.disabled}
         colours={useTheme()}
-        onChange={(day) => onChange(day || null)}
-        onBlur={onBlur}
+        onChange={(day) => {
+          setTyping(true);
+          onChange(day || null);
+        }}
+        onBlur={() => {
+          afterPress(() => setTyping(false));
+          onBlur?.();
+        }}
       />
       {value && !field.disabled ? <ClearButton name={name} onPress={() => onChange(null)} /> : null}
     </FieldFrame>
