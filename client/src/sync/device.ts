@@ -49,6 +49,7 @@ const NOT_OPEN: SyncStatus = {
 export class DeviceSync {
   readonly status = proxy<SyncStatus>({ ...NOT_OPEN });
   engine: Engine | null = null;
+  private stopHearingTabs: (() => void) | null = null;
   private readonly listeners = new Set<() => void>();
   private readonly landedHandlers = new Set<(landed: LandedWrite) => void | Promise<void>>();
 
@@ -133,14 +134,19 @@ export class DeviceSync {
       account,
       send: sendAs(this.parts.http, account),
       landed: async (kind, row) => {
-        for (const handler of this.landedHandlers) {
-          if (this.engine === engine) await handler({ kind, row } as unknown as LandedWrite);
-        }
+        const landed = { kind, row } as unknown as LandedWrite;
+        await this.handOver(engine, landed);
+        // Any tab may be the one that must send it again after a restore.
+        this.parts.tabs.tell(engine.keys.cache, landed);
       },
       onLink: (link) => this.report(engine, { ...link, online: link.online !== false }),
       onSetAside: () => void this.findLeftovers(engine).catch(() => {}),
     });
     return engine;
+  }
+
+  private async handOver(engine: Engine, landed: LandedWrite): Promise<void> {
+    for (const handler of this.landedHandlers) if (this.engine === engine) await handler(landed);
   }
 
   private report(engine: Engine, change: Partial<SyncStatus>): void {
@@ -160,6 +166,12 @@ export class DeviceSync {
     const notify = () => this.listeners.forEach((listener) => listener());
     this.engine?.close();
     this.engine = engine;
+    this.stopHearingTabs?.();
+    this.stopHearingTabs =
+      engine &&
+      this.parts.tabs.listen(engine.keys.cache, (landed) => {
+        this.handOver(engine, landed as LandedWrite).catch(() => {});
+      });
     Object.assign(this.status, NOT_OPEN, { earlierAccounts: [] });
     engine?.index.subscribe(() => {
       const { draftCount, problemCount } = engine.index;
