@@ -24,6 +24,11 @@ function degrees(limit: number) {
     .refine((value) => Math.abs(value) <= limit, message);
 }
 
+/** Also as counted from 0 to 360, which is how some tables cross the Pacific. */
+const longitude = degrees(360).transform((lon) =>
+  Math.abs(lon) > 180 ? lon - Math.sign(lon) * 360 : lon,
+);
+
 const passages = z
   .string()
   .default("")
@@ -32,9 +37,9 @@ const passages = z
 
 const rowSchema = z.object({
   from_lat: degrees(90),
-  from_lon: degrees(180),
+  from_lon: longitude,
   to_lat: degrees(90),
-  to_lon: degrees(180),
+  to_lon: longitude,
   ends: z.enum(["", "port", "position"], "must be port or position").optional(),
   closed: passages,
   open: passages,

@@ -16,12 +16,12 @@ const INSHORE_LATS = [-57, 72] as const;
 const SERVED_CELLS = 3;
 /** Of a cell's 16 steps, how many must be afloat for it to be a waterway, and to be sea. */
 const WATERWAY_STEPS = 3;
-const SEA_STEPS = 10;
+const SEA_STEPS = 7;
 
 interface Surroundings {
   water: MappedWater;
   open: Bitmap;
-  barriers: Bitmap;
+  land: Bitmap;
   channels: Channel[];
   flood: Flood;
 }
@@ -78,7 +78,7 @@ export function buildApproaches(
   surroundings: Surroundings,
   ports: Position[],
 ): Pick<ChartSections, "shelteredRuns" | `approach${"Columns" | "Rows" | "Steps"}`> {
-  const { water, open, barriers, channels, flood } = surroundings;
+  const { water, open, land, channels, flood } = surroundings;
   const forest = new Forest();
   const served = open.copy();
   const serve = (trail: Step[]) => {
@@ -93,10 +93,7 @@ export function buildApproaches(
   for (const trail of portTrails(surroundings, ports)) serve(forest.add(trail));
 
   const sheltered = new Bitmap(open.perDegree);
-  barriers.forEach((x, y) => {
-    const isAfloat = y > open.row(80) || water.wet.has(x * CELL_STEPS + 2, y * CELL_STEPS + 2);
-    if (isAfloat && !byOpen.has(x, y)) sheltered.add(x, y);
-  });
+  sheltered.words.set(land.words.map((word, index) => ~(word | byOpen.words[index]!)));
   const heads: { step: Step; cost: number }[] = [];
   floodInshore(surroundings).forEach((x, y) => {
     if (byOpen.has(x, y)) return;

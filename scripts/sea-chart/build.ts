@@ -10,7 +10,7 @@ import { checkChannels, drawChannels } from "./channels";
 import { CHART_FILE } from "./chartFile";
 import { Flood } from "./flood";
 import { buildGraph } from "./graph";
-import { coastRunsOf, drawBarriers, findOpenWater } from "./openWater";
+import { coastRunsOf, findOpenWater } from "./openWater";
 import { readLand, readMappedWater } from "./sources";
 
 function stage<Result>(name: string, run: () => Result): Result {
@@ -24,11 +24,11 @@ const water = stage("Mapped water", readMappedWater);
 const flood = new Flood();
 const drawn = stage("Channels", () => drawChannels(water, flood));
 const channels = [...drawn.through, ...drawn.inland, ...drawn.gateSides];
-const barriers = drawBarriers();
+const land = readLand();
 const open = stage("Open water", () => {
   const points = channels.flatMap(({ turns }) => turns.map((turn) => gridSpot(...turn)));
   const seeds = points.map(({ lat, lon }) => [lon, lat]);
-  return findOpenWater(readLand(), barriers, water, seeds);
+  return findOpenWater(land, water, seeds);
 });
 const runs = { openRuns: open.runBounds(), coastRuns: coastRunsOf(open) };
 const mask = new SeaMask(runs.openRuns, runs.coastRuns);
@@ -36,7 +36,7 @@ checkChannels(drawn, mask);
 
 const graph = stage("Graph", () => buildGraph(open, mask, drawn));
 const approaches = stage("Approaches", () =>
-  buildApproaches({ water, open, barriers, channels, flood }, catalogue()),
+  buildApproaches({ water, open, land, channels, flood }, catalogue()),
 );
 const bytes = encodeChart({ ...runs, ...graph, ...approaches });
 writeFileSync(CHART_FILE, bytes);

@@ -30,7 +30,7 @@ export function countSteps(x: number, y: number, test: (x: number, y: number) =>
 }
 
 /** Banks, reefs, ice and the walls that leave only a gate open. */
-export function drawBarriers(): Bitmap {
+function drawBarriers(): Bitmap {
   const barriers = new Bitmap(CELLS_PER_DEGREE);
   for (const bank of Object.values(BANKS)) barriers.addPolygon([readPoints(bank)]);
   for (const reef of Object.values(REEFS)) barriers.addLine(readPoints(reef));
@@ -93,12 +93,8 @@ function withSeaRoom(water: Bitmap): Bitmap {
 }
 
 /** The water that ships cross freely: the seas, and every basin that a channel leads into. */
-export function findOpenWater(
-  land: Bitmap,
-  barriers: Bitmap,
-  { wet }: MappedWater,
-  channelPoints: Outline,
-): Bitmap {
+export function findOpenWater(land: Bitmap, { wet }: MappedWater, channelPoints: Outline): Bitmap {
+  const barriers = drawBarriers();
   const water = new Bitmap(CELLS_PER_DEGREE);
   water.words.set(land.words.map((word, index) => ~(word | barriers.words[index]!)));
   removeMappedLand(water, wet);

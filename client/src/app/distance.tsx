@@ -2,7 +2,6 @@ import { CONDITIONS } from "@maritime/domain/bunkers/fuel";
 import { useLocalSearchParams } from "expo-router";
 import { DistanceScreen } from "@/distance/components/DistanceScreen";
 import { sendLegToEstimate } from "@/estimates/hooks/useLegHandover";
-import { LastVesselGate } from "@/fleet/components/LastVesselGate";
 
 export default function DistanceRoute() {
   const { from, vesselId, leg } = useLocalSearchParams<{
@@ -11,13 +10,11 @@ export default function DistanceRoute() {
     leg?: string;
   }>();
   return (
-    <LastVesselGate>
-      <DistanceScreen
-        fromPortId={from}
-        vesselId={vesselId}
-        leg={CONDITIONS.find((condition) => condition === leg)}
-        onUseInEstimate={sendLegToEstimate}
-      />
-    </LastVesselGate>
+    <DistanceScreen
+      fromPortId={from}
+      vesselId={vesselId}
+      leg={CONDITIONS.find((condition) => condition === leg)}
+      onUseInEstimate={sendLegToEstimate}
+    />
   );
 }

@@ -52,6 +52,11 @@ describe("a file of routes", () => {
     expect(query?.closed).toEqual(["corinth", "northern-sea-route", "northwest-passage"]);
   });
 
+  it("may count longitude past 180°", () => {
+    const [row] = readRouteRows(fileOf(`${HEADINGS}\n10,179,10,190`));
+    expect(row?.query.to.lon).toBe(-170);
+  });
+
   it.each([
     ["from_lat,from_lon,to_lat\n1,2,3", /no column named to_lon/],
     [`${HEADINGS}\n1,2,3,4\n95,2,3,4`, /Line 3: from_lat must be decimal degrees/],
