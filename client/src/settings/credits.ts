@@ -3,7 +3,7 @@ export const CREDITS: readonly { what: string; source: string }[] = [
   {
     what: "Ports",
     source:
-      "The sea-ports package (MIT), with model-labelled additions and corrections checked against GeoNames (CC BY 4.0).",
+      "The sea-ports package (MIT), with model-labelled additions and corrections checked against GeoNames (CC BY 4.0) and UN/LOCODE (UNECE).",
   },
   {
     what: "Port facts",
@@ -17,7 +17,7 @@ export const CREDITS: readonly { what: string; source: string }[] = [
   },
   { what: "Coastlines", source: "Natural Earth (public domain), through world-atlas." },
   {
-    what: "Rivers and harbours",
+    what: "Rivers, lakes and harbours",
     source: "© OpenStreetMap contributors (ODbL 1.0), through geo-maps.",
   },
   { what: "ECA limits", source: "MARPOL, as the IMO's resolutions state them." },
