@@ -46,6 +46,7 @@ export class Context {
 
   private read(index: number): void {
     const token = this.tokens[index] as Token;
+    if (is(token, "word")) return void this.strangers++;
     if (isAny(token, JOINERS)) return;
     if (is(token, "speed", "burn")) this.readTopic(token, index);
     if (is(token, "eco", "full")) this.readMode(token, index);
@@ -61,7 +62,7 @@ export class Context {
       this.topics = [];
       this.hasDuty = false;
       this.strangers++;
-    } else if (is(token, "word", "gear", "number")) {
+    } else if (is(token, "gear", "number")) {
       this.strangers++;
     } else if (is(token, "newline")) {
       this.otherUse = null;

@@ -70,7 +70,8 @@ function entriesOf(tokens: Token[], set: RateSet, previous?: RateSet, next?: Rat
       fuel,
       mode,
       followsPlus: is(tokens[first - 1], "plus"),
-      ...span,
+      start: span.start,
+      end: span.end,
     });
     if (duties.length === 0)
       return values.map((value) => entry(value, hasSpeed(set) ? "sea" : null));

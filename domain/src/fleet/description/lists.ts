@@ -78,9 +78,9 @@ const BEFORE_FIGURES: Term[] = ["colon", "burn", ...BRACKETS, ...DUTIES, ...UNIT
 
 /** "IFO/MGO 28/0.1" and "28/0.1 mt IFO/MGO" are two burns, each with its own fuel. */
 function splitByFuel(tokens: Token[], list: List): List[] {
+  if (list.numbers.length !== 2) return [list];
   const [main = -1, generators = -1] = list.numbers;
-  if (list.numbers.length !== 2 || valueAt(tokens, generators) > valueAt(tokens, main) / 2)
-    return [list];
+  if (valueAt(tokens, generators) > valueAt(tokens, main) / 2) return [list];
   const namesBoth = (index: number) =>
     is(tokens[index], "ifo") && is(tokens[index + 1], "slash") && is(tokens[index + 2], "mgo");
   const isNamed =
@@ -190,8 +190,9 @@ function nameFuels(tokens: Token[], lists: List[]): void {
   const starting = new Map(burns.map((list) => [list.first, list]));
   for (const line of linesOf(tokens)) {
     const named = line.filter((index) => fuelOf(tokens[index]));
+    if (named.length !== 1) continue;
     const row = line.flatMap((index) => starting.get(index) ?? []);
-    const leads = named.length === 1 && (named[0] ?? 0) < (row[0]?.first ?? 0);
+    const leads = (named[0] ?? 0) < (row[0]?.first ?? 0);
     if (!leads || line.some((index) => isKnots(tokens[index]?.unit) || is(tokens[index], "speed")))
       continue;
     for (const list of row) list.fuel ??= fuelOf(tokens[named[0] ?? -1]);

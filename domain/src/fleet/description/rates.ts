@@ -167,7 +167,7 @@ function toRates(tokens: Token[], list: List, kind: Kind, mode: string | null): 
       toRates(tokens, pick(list, index), place === 0 ? "speed" : "burn", mode),
     );
   }
-  const [min, max] = kind === "speed" ? [KNOTS.min, KNOTS.max] : [0, MAX_BURN_TPD];
+  const { min, max } = kind === "speed" ? KNOTS : { min: 0, max: MAX_BURN_TPD };
   const values = list.numbers.flatMap((index) => readingWithin(tokens[index], min, max) ?? []);
   if (values.length < list.numbers.length) return [];
   return [

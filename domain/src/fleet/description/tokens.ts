@@ -24,8 +24,10 @@ const NUMBER = [
 const WORD =
   /(?:m|ft)[23²³](?!\d)|m(?:tr?s?)?(?=ssw)|[a-z\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u024f\u0370-\u04ff]+/;
 const MARK = /\.+|-+|\r\n?|[\n/\\&,;|:=–—+()[\]@×%±°'’$]/;
+const anyOf = (patterns: RegExp[]) => patterns.map(({ source }) => source).join("|");
+// The look-ahead spares every space and letter a try at each kind of figure.
 const PIECE = new RegExp(
-  [DATE, FEET_AND_INCHES, ...NUMBER, WORD, MARK].map(({ source }) => source).join("|"),
+  `(?=\\d)(?:${anyOf([DATE, FEET_AND_INCHES, ...NUMBER])})|(?! )(?:${anyOf([WORD, MARK])})`,
   "gi",
 );
 
@@ -117,10 +119,15 @@ export function unitOf(token: Token | undefined): Unit | null {
   return isAny(token, UNIT_TERMS) ? (token?.terms[0] as Unit) : null;
 }
 
+/** Feet and inches end in a letter or a mark, which spares most numbers the pattern. */
+function isImperial(text: string): boolean {
+  return Number.isNaN(Number(text[text.length - 1])) && FEET_AND_INCHES.test(text);
+}
+
 function readingsOf(digits: string): number[] {
   // Most numbers have one plain reading, and this spares them the full reader.
   if (/^\d{1,15}(\.\d\d?)?$/.test(digits)) return [Number(digits)];
-  const imperial = FEET_AND_INCHES.exec(digits);
+  const imperial = isImperial(digits) && FEET_AND_INCHES.exec(digits);
   if (imperial) return [Number(imperial[1]) + Number(imperial[2]) / 12];
   const read = digits.length <= 16 ? readNumber(digits, ".") : null;
   if (!read) return [];
@@ -129,8 +136,7 @@ function readingsOf(digits: string): number[] {
 
 function termsOfUnlisted(text: string): Term[] {
   const startsWithDigit = text >= "0" && text < ":";
-  if (startsWithDigit)
-    return /[a-z/]/.test(text) && !FEET_AND_INCHES.test(text) ? ["word"] : ["number"];
+  if (startsWithDigit) return /[a-z/]/.test(text) && !isImperial(text) ? ["word"] : ["number"];
   return text === "." ? ["stop"] : text === "\n" || text[0] === "\r" ? ["newline"] : ["word"];
 }
 
@@ -208,7 +214,7 @@ export function tokenize(text: string): Token[] {
         end,
         terms,
         readings,
-        unit: readings.length > 0 && FEET_AND_INCHES.test(piece.text) ? "feet" : null,
+        unit: readings.length === 1 && isImperial(piece.text) ? "feet" : null,
       },
       tokens,
       () => lookUp(pieces, index + 1)?.terms,
