@@ -179,7 +179,9 @@ export class Ending {
 /** Whether one draft may have to wait for another: a child, a vessel's deletion, a later message. */
 function dependsOn(row: Row, other: Row): boolean {
   const names = (from: Row, id: unknown) =>
-    [from.draft, from.server].some((part) => LINKS.some((link) => part?.value?.[link] === id));
+    [from.draft, from.sent, from.server].some((part) =>
+      LINKS.some((link) => part?.value?.[link] === id),
+    );
   if (row.kind === "vessels") return other.kind === "voyages" && names(other, row.id);
   const isEarlierMessage = other.kind === "messages" && other.draft!.queue < row.draft!.queue;
   return names(row, other.id) || (row.kind === "messages" && isEarlierMessage);
