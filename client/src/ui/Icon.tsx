@@ -5,8 +5,6 @@ import { ON_TOOL_COLOUR, useTheme } from "./theme";
 
 export type IconName = keyof typeof MaterialIcons.glyphMap;
 
-export const ICON_FONT = MaterialIcons.font;
-
 /** Decoration only: the control around it carries the accessible name. */
 export function Icon({
   name,

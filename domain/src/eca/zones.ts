@@ -17,10 +17,6 @@ export interface EcaZone {
 
 export const ECA_ZONES = zones as unknown as readonly EcaZone[];
 
-export function zonesInForce(date: string): EcaZone[] {
-  return ECA_ZONES.filter((zone) => zone.inForceFrom <= date);
-}
-
 /** A ring's edges by the whole degrees of latitude that they span, so a test reads only a few. */
 function edgesByDegree(ring: Ring): Map<number, Ring[]> {
   const bands = new Map<number, Ring[]>();

@@ -25,4 +25,3 @@ export const stowageCheckSchema = openObject({
 });
 
 export type StowageCheck = z.output<typeof stowageCheckSchema>;
-export type Parcel = StowageCheck["parcels"][number];

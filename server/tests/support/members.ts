@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 import type { ProfileInput } from "@maritime/domain/accounts/profile";
-import type { ReadToken } from "../../src/accounts/authenticate";
 import type { Database } from "../../src/database/tables";
 
 const FAR_FUTURE = "9999-01-01T00:00:00.000Z";
@@ -36,10 +35,3 @@ export async function insertMember(
   });
   return { memberId: id, signInId: id };
 }
-
-/** For `buildApp` with no sign-in service: the token is the id of an inserted member. */
-export const readPlainToken: ReadToken = async (token) => ({
-  memberId: token,
-  signInId: token,
-  expiresAt: Infinity,
-});

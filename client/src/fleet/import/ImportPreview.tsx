@@ -10,7 +10,7 @@ import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
 import { ColumnMatches, DecimalQuestion } from "./SheetSettings";
 import { PreviewRow } from "./PreviewRow";
-import { useImport } from "./useImport";
+import { useFleetImport } from "./useFleetImport";
 
 const FILTERS: Record<RowStatus, (count: number) => string> = {
   error: (count) => counted(count, "error"),
@@ -30,7 +30,7 @@ interface Props {
 }
 
 export function ImportPreview({ source, sheet, onChange, onImported, onStartAgain }: Props) {
-  const { rows, saving, failure, save } = useImport(sheet, onImported);
+  const { rows, saving, failure, save } = useFleetImport(sheet, onImported);
   const [wanted, setWanted] = useState<RowStatus | null>(null);
   const filter = wanted && rows[wanted].length > 0 ? wanted : null;
   const changes = rows.new.length + rows.update.length;

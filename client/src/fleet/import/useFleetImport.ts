@@ -17,7 +17,7 @@ export interface FleetImport {
   save: () => Promise<void>;
 }
 
-export function useImport(sheet: FleetSheet, onImported: () => void): FleetImport {
+export function useFleetImport(sheet: FleetSheet, onImported: () => void): FleetImport {
   const fleet = useFleet();
   const [saving, setSaving] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
