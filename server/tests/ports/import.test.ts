@@ -61,6 +61,16 @@ describeOnBothDatabases("import-ports", (server) => {
     ]);
   });
 
+  test("leaves unknown a draft that its own row has no water for, and says so", async () => {
+    const { notes } = await load(INDEX.replace("1.5,14.0,0.0,13.5", "1.5,14.0,0.0,17.1"));
+    const doubt = expect.stringContaining("draft of 17.1 m but a greatest depth of 14 m");
+    expect(notes).toContainEqual({ line: 3, message: doubt });
+    expect(await port("BRSSZ")).toMatchObject({
+      draftMaxM: null,
+      draftNotes: expect.arrayContaining([doubt]),
+    });
+  });
+
   test("joins a row without a code to its namesake, or else gives it a local id", async () => {
     await load(INDEX);
     expect((await port("BRSSZ")).draftMaxM).toBe(13.5);

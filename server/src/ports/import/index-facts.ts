@@ -1,3 +1,4 @@
+import { roundTo } from "@maritime/domain/numbers/round";
 import type { PortFacts } from "@maritime/domain/ports/port";
 import { rateSafety, type Shelter, SHELTER_SCORES } from "@maritime/domain/ports/safety";
 import { type Cells, DEEPEST_DRAFT_M, type Range, yesOrNo } from "./sheet";
@@ -20,9 +21,23 @@ const TUGS = "Tugs - Assistance";
 
 const METRES: Range = { min: 0, max: 999 };
 
-/** The depth columns are not read: they are coarse bands, and a depth is not a draft limit. */
+/** A depth is never taken for a draft limit. These are read only to doubt one. */
+const DEPTHS = [
+  "Channel",
+  "Anchorage",
+  "Cargo Pier",
+  "Oil Terminal",
+  "Liquified Natural Gas Terminal",
+].map((place) => `${place} Depth (m)`);
+/** The index gives a depth as the foot of a band, and its last band has no top. */
+const DEPTH_BAND_M = 1.5;
+const LAST_BAND_M = 23.2;
+
 export const FACT_RANGES: Record<string, Range> = Object.fromEntries(
-  [DRAFT, LENGTH, BEAM, OFFSHORE_DRAFT, OFFSHORE_LENGTH, TIDAL_RANGE].map((name) => [name, METRES]),
+  [DRAFT, LENGTH, BEAM, OFFSHORE_DRAFT, OFFSHORE_LENGTH, TIDAL_RANGE, ...DEPTHS].map((name) => [
+    name,
+    METRES,
+  ]),
 );
 
 /** The first three count in the safety rating. "Other" is true of nearly every port. */
@@ -78,6 +93,17 @@ export function indexFacts(cells: Cells, remark: (message: string) => void): Par
     return null;
   }
 
+  const statedDraft = draft(DRAFT);
+  const deepest = Math.max(...DEPTHS.map((heading) => metres(heading) ?? 0));
+  const highWater = deepest + DEPTH_BAND_M + (metres(TIDAL_RANGE) ?? 0);
+  const doubt =
+    statedDraft !== null &&
+    deepest > 0 &&
+    deepest < LAST_BAND_M &&
+    statedDraft > roundTo(highWater, 2) &&
+    `The index gives a maximum draft of ${statedDraft} m but a greatest depth of ${deepest} m, so the draft is left unknown.`;
+  if (doubt) remark(doubt);
+
   const restrictions = Object.keys(RESTRICTIONS).map(said);
   const causes = Object.values(RESTRICTIONS).filter((_, index) => restrictions[index]);
   const onlyOther = causes.length === 1 && restrictions.at(-1);
@@ -91,6 +117,7 @@ export function indexFacts(cells: Cells, remark: (message: string) => void): Par
     "Tidal range": metres(TIDAL_RANGE),
   };
   const draftNotes = [
+    doubt,
     causes.length > 0 && `Entrance restricted by ${named}.`,
     said(OVERHEAD) && "Overhead limits apply.",
     said(COMPULSORY) && "Pilotage is compulsory.",
@@ -109,7 +136,7 @@ export function indexFacts(cells: Cells, remark: (message: string) => void): Par
   const shelter = cells.text(SHELTER).toLowerCase();
   const fuels = [said(FUEL_OIL), said(DIESEL)];
   const facts = {
-    draftMaxM: draft(DRAFT),
+    draftMaxM: doubt ? null : statedDraft,
     loaMaxM: metres(LENGTH),
     draftNotes: draftNotes.length > 0 ? draftNotes : null,
     services: services.length > 0 ? services : null,
