@@ -13,9 +13,24 @@ const SHORT_NAMES: Record<string, string> = {
   MO: "Macao",
 };
 
+/** Search keeps the catalogue's order among namesakes, and Enter takes the first. */
+const BUSIER_NAMESAKES = [
+  "BRRIG",
+  "CAHAM",
+  "LOCAL-CO-PUERTONUEVO",
+  "LYTIP",
+  "MXZLO",
+  "MYLUM",
+  "USALB",
+  "USBOS",
+];
+
 const english = new Intl.DisplayNames("en", { type: "region" });
 const countryName = (code: string): string => SHORT_NAMES[code] ?? english.of(code) ?? code;
-const places = cataloguePlaces().sort((a, b) => a.name.localeCompare(b.name, "en"));
+const busier = ({ id }: Place): number => Number(BUSIER_NAMESAKES.includes(id));
+const places = cataloguePlaces().sort(
+  (a, b) => a.name.localeCompare(b.name, "en") || busier(b) - busier(a),
+);
 
 /** A terminal beyond territorial waters keeps the time of its country's nearest port. */
 function zoneOf(place: Place): string {

@@ -1,5 +1,6 @@
 import { foldName } from "./names";
 import type { PortPlace } from "./port";
+import { standsForCountry } from "./qualifiers";
 
 /** A port's words, joined so that each kind of match is one `includes`. */
 interface Entry<Place> {
@@ -20,8 +21,8 @@ export interface PortIndex<Place> {
   search(query: string): Place[];
 }
 
-/** Words that people add to a name or leave off, as in "Port of Santos". */
-const FILLER = /^(port|porto|puerto|of|de|the|harbou?r|terminal|anchorage)$/;
+/** Words that people add to a name or leave off, as in "Port of Santos" and "Tg. Priok". */
+const FILLER = /^(port|porto|puerto|pt|pto|tg|of|de|the|harbou?r|terminal|anchorage)$/;
 const RANKS = 8;
 
 const joined = (words: string): string => words.replace(/ /g, "");
@@ -81,9 +82,7 @@ export function indexPorts<Place extends PortPlace>(ports: readonly Place[]): Po
   entries.sort((a, b) => (a.name < b.name ? -1 : a.name > b.name ? 1 : 0));
   const all = entries.map((entry) => entry.port);
 
-  function search(query: string): Place[] {
-    const folded = foldName(query);
-    if (folded === "") return query.trim() === "" ? all : [];
+  function matches(folded: string): Place[] {
     const rankOf = ranker(folded);
     const ranked = Array.from({ length: RANKS }, (): Place[] => []);
     for (let index = 0; index < entries.length; index++) {
@@ -92,6 +91,15 @@ export function indexPorts<Place extends PortPlace>(ports: readonly Place[]): Po
       if (rank >= 0) ranked[rank]!.push(entry.port);
     }
     return ([] as Place[]).concat(...ranked);
+  }
+
+  function search(query: string): Place[] {
+    const folded = foldName(query);
+    if (folded === "") return query.trim() === "" ? all : [];
+    const found = matches(folded);
+    const [, name, qualifier] = (found.length === 0 && /^(.+) ([a-z]{2,4})$/.exec(folded)) || [];
+    if (!name || !qualifier) return found;
+    return matches(name).filter(({ countryCode }) => standsForCountry(qualifier, countryCode));
   }
 
   return { search };

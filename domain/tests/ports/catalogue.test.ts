@@ -74,12 +74,19 @@ describe("search", () => {
     ["Newcastle, Australia", "AUNTL"],
     ["Port of Santos", "BRSSZ"],
     ["santos", "BRSSZ"],
+    ["Pt Hedland", "AUPHE"],
+    ["Tg. Priok", "IDTPP"],
+    ["Freeport, TX", "USFPO"],
+    ["Wilmington NC", "USILM"],
+    ["Immingham UK", "GBIMM"],
+    ["R'dam", "NLRTM"],
+    ["Rio Grande", "BRRIG"],
   ])("finds “%s” first", (query, id) => {
     expect(search(query)[0]?.id).toBe(id);
   });
 
   test("gives everything for a blank, and nothing for nonsense", () => {
     expect(search("  ")).toHaveLength(catalogue().length);
-    for (const query of ["qqqq", "%", ".*", "|"]) expect(search(query)).toEqual([]);
+    for (const query of ["qqqq", "Santos TX", "%", ".*", "|"]) expect(search(query)).toEqual([]);
   });
 });
