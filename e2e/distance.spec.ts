@@ -106,13 +106,19 @@ test("Use in estimate carries the miles and the vessel, one leg at a time", asyn
   await expect(field("ECA miles")).toHaveValue(ecaNm.toLocaleString("en-GB"));
 
   await button(page, "From Distance: ballast leg").click();
-  await choosePort(page, "To", "NLRTM");
+  await expect(button(page, /^To: Rotterdam/)).toBeVisible();
   await choosePort(page, "From", "DEHAM");
   const ballastNm = await figureOf(page, "Distance");
   await button(page, "Use in estimate").click();
   await expect(field("Ballast distance")).toHaveValue(String(ballastNm));
   await expect(field("Laden distance")).toHaveValue(nm.toLocaleString("en-GB"));
   await expect(field("ECA miles")).toHaveValue((ecaNm + ballastNm).toLocaleString("en-GB"));
+
+  await fillIn(page, { "Laden distance": 7000 });
+  await expect(shown(page, /uses the Suez Canal/)).toHaveCount(0);
+  await button(page, "Reset Laden distance").click();
+  await expect(field("Laden distance")).toHaveValue(nm.toLocaleString("en-GB"));
+  await expect(shown(page, /uses the Suez Canal/).first()).toBeVisible();
 });
 
 test("Acceptance 8: too little ROB gives a shortfall and a port before it", async ({ device }) => {

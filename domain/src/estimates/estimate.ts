@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { routeChoiceSchema } from "../distance/choice";
 import { calculationFields } from "../fleet/frozen";
 import { exact } from "../numbers/exact";
 import { EVEN_IF_UNFINISHED } from "../records/asTyped";
@@ -19,6 +20,9 @@ const legRouteSchema = openObject({
   label: text(200).default(""),
   /** The names of the canals on the way, such as "Suez Canal". */
   canals: z.array(text(60)).max(10).default([]),
+  /** The miles as measured. The route describes the leg only while the leg still has them. */
+  nm: blankable(amount),
+  choice: blankable(routeChoiceSchema),
 });
 
 export const estimateSchema = openObject({

@@ -2,6 +2,7 @@ import type { Figures } from "../fleet/figures";
 import { generatorWarning, type Warning } from "../fleet/warnings";
 import { exact, ZERO } from "../numbers/exact";
 import type { Estimate } from "./estimate";
+import { routeOfLeg } from "./legs";
 import { type EstimateInput, priceVoyage } from "./result";
 
 /** Tonnes by which the cargo passes deadweight less constants; null when it does not, or is not known to. */
@@ -17,7 +18,7 @@ export function estimateWarnings(
   input: EstimateInput & Pick<Estimate, "ladenRoute" | "ballastRoute">,
 ): Warning[] {
   const { ifoT, mgoT } = priceVoyage(input)(input.vessel);
-  const routes = [input.ballastRoute, input.ladenRoute];
+  const routes = [routeOfLeg(input, "ballast"), routeOfLeg(input, "laden")];
   const canals = [...new Set(routes.flatMap((route) => route?.canals ?? []))];
 
   return Object.entries({

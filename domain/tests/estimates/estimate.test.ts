@@ -1,5 +1,7 @@
 import { estimateSchema } from "@maritime/domain/estimates/estimate";
-import { replaceLeg } from "@maritime/domain/estimates/legs";
+import type { Condition } from "@maritime/domain/bunkers/fuel";
+import { NO_ROUTE_CHOSEN } from "@maritime/domain/distance/choice";
+import { choiceForLeg, replaceLeg } from "@maritime/domain/estimates/legs";
 import { rankVessels } from "@maritime/domain/estimates/ranking";
 import { calculateEstimate } from "@maritime/domain/estimates/result";
 import { estimateWarnings } from "@maritime/domain/estimates/warnings";
@@ -60,25 +62,39 @@ describe("the ECA figures of an estimate", () => {
 });
 
 describe("warnings on an estimate", () => {
+  const viaSuez = { label: "", canals: ["Suez Canal"], nm: 5760, choice: null };
+
   it.each([
     [{ cargoT: 58000 }, []],
     [{ cargoT: 58000.5 }, ["cargoT"]],
     [{ ifoPrice: 0, mgoPrice: 0 }, ["ifoPrice", "mgoPrice"]],
-    [{ ladenRoute: { label: "", canals: ["Suez Canal"] } }, ["canalCosts"]],
-    [{ ladenRoute: { label: "", canals: ["Suez Canal"] }, canalCosts: 1 }, []],
+    [{ ladenRoute: viaSuez }, ["canalCosts"]],
+    [{ ladenRoute: viaSuez, canalCosts: 1 }, []],
+    [{ ladenRoute: viaSuez, ladenNm: 900 }, []],
   ])("for %j name %j", (changes, fields) => {
     expect(estimateWarnings(sampleEstimate(changes)).map(({ field }) => field)).toEqual(fields);
   });
 });
 
 describe("a leg from Distance", () => {
-  const leg = { nm: 4000, ecaNm: 250.5, label: "A to B", canals: [] };
+  const place = (name: string) => ({ portId: null, name, lat: 0, lon: 0 });
+  const choice = { ...NO_ROUTE_CHOSEN, from: place("A"), to: place("B") };
+  const leg = { nm: 4000, ecaNm: 250.5, label: "A to B", canals: [], choice };
+
+  it("opens on its own route, or else meets the other leg at the load port", () => {
+    const after = (condition: Condition) =>
+      sampleEstimate(replaceLeg(sampleEstimate(), { ...leg, condition }));
+    expect(choiceForLeg(after("laden"), "laden")).toEqual(choice);
+    expect(choiceForLeg(after("ballast"), "laden")).toMatchObject({ from: choice.to, to: null });
+    expect(choiceForLeg(after("laden"), "ballast")).toMatchObject({ from: null, to: choice.from });
+    expect(choiceForLeg({ ...after("laden"), ladenNm: 900 }, "ballast")).toBeNull();
+  });
 
   it("leaves the other leg its miles and its share of the ECA miles", () => {
     const estimate = sampleEstimate({ ecaNm: 1752 });
     expect(replaceLeg(estimate, { ...leg, condition: "laden" })).toEqual({
       ladenNm: 4000,
-      ladenRoute: { label: "A to B", canals: [] },
+      ladenRoute: { label: "A to B", canals: [], nm: 4000, choice },
       ecaNm: 850.5,
       ecaBallastNm: 600,
     });

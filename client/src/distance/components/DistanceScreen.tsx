@@ -53,7 +53,7 @@ export function DistanceScreen({ fromPortId, vesselId, leg, onUseInEstimate }: P
     const canals = passages.filter((id) => PASSAGES[id].canal).map((id) => PASSAGES[id].name);
     const label = routeLabel(choice) ?? "";
     const measured = { condition, nm: roundMiles(nm), ecaNm: roundMiles(ecaNm), label, canals };
-    onUseInEstimate(measured, chosenVesselId);
+    onUseInEstimate({ ...measured, choice }, chosenVesselId);
   }
 
   function planBunkers(): void {

@@ -1,11 +1,14 @@
 import { type Condition, CONDITION_LABELS } from "@maritime/domain/bunkers/fuel";
 import type { Estimate } from "@maritime/domain/estimates/estimate";
+import { routeOfLeg } from "@maritime/domain/estimates/legs";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useLegHandover } from "@/estimates/hooks/useLegHandover";
 import { ESTIMATE_FIELDS } from "@/estimates/labels";
-
+import { useLiveFact } from "@/fleet/calculations/useLive";
+import { FieldAction } from "@/fleet/components/FieldAction";
 import { NumberField } from "@/forms/fields";
 import { Button } from "@/ui/Button";
+import { plain } from "@/ui/format";
 import { FieldFrame } from "@/ui/inputs/FieldFrame";
 import { Section } from "@/ui/Section";
 
@@ -42,14 +45,24 @@ export function VoyageFields({ restored }: { restored: boolean }) {
 
 function LegField({ condition }: { condition: Condition }) {
   const { control, setValue } = useFormContext<Estimate>();
+  const name = `${condition}Nm` as const;
   const route = useWatch({ control, name: `${condition}Route` });
+  const current = useLiveFact("estimates", (estimate) => routeOfLeg(estimate, condition) !== null);
+  const words = route ? [route.label, ...route.canals].join(" · ") : undefined;
+  const reset = route && !current && (
+    <FieldAction
+      note={`Edited here. Distance gave ${plain(route.nm)} NM for ${words}`}
+      label="Reset"
+      accessibleName={`Reset ${ESTIMATE_FIELDS[name].label}`}
+      onPress={() => setValue(name, route.nm)}
+    />
+  );
   return (
     <NumberField
-      name={`${condition}Nm`}
-      {...ESTIMATE_FIELDS[`${condition}Nm`]}
-      // Miles that are only adjusted, as for weather, still belong to their route.
-      onChange={(miles) => route && !miles && setValue(`${condition}Route`, null)}
-      hint={route ? [route.label, ...route.canals].join(" · ") : undefined}
+      name={name}
+      {...ESTIMATE_FIELDS[name]}
+      hint={current ? words : undefined}
+      footer={reset}
     />
   );
 }

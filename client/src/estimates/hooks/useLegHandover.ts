@@ -1,9 +1,10 @@
 import type { Condition } from "@maritime/domain/bunkers/fuel";
-import { type MeasuredLeg, replaceLeg } from "@maritime/domain/estimates/legs";
+import { choiceForLeg, type MeasuredLeg, replaceLeg } from "@maritime/domain/estimates/legs";
 import { takeFigures } from "@maritime/domain/fleet/frozen";
 import { router, useFocusEffect } from "expo-router";
 import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { useFormContext } from "react-hook-form";
+import { chooseRoute } from "@/distance/hooks/useRouteChoice";
 import { readLive, useChangeFields } from "@/fleet/calculations/useLive";
 import { readRecord } from "@/sync/hooks/useRecords";
 import { toast } from "@/ui/Toast";
@@ -59,7 +60,10 @@ export function useLegHandover(restored: boolean): (condition: Condition) => voi
 
   return (condition) => {
     asker = receive;
-    const vesselId: string | null = form.getValues("vesselId");
+    const estimate = readLive("estimates", form.getValues()).value;
+    const { vesselId } = estimate;
+    const choice = choiceForLeg(estimate, condition);
+    if (choice) chooseRoute(choice);
     router.push(`/distance?leg=${condition}${vesselId ? `&vesselId=${vesselId}` : ""}`);
   };
 }

@@ -1,4 +1,5 @@
 import { calculateBunkers } from "@maritime/domain/bunkers/result";
+import { routeOfLeg } from "@maritime/domain/estimates/legs";
 import { calculateEstimate } from "@maritime/domain/estimates/result";
 import { type FigureName, PERFORMANCE_FIGURES } from "@maritime/domain/fleet/figures";
 import { exact, sum } from "@maritime/domain/numbers/exact";
@@ -56,7 +57,7 @@ export const CALCULATIONS: { [Name in CalculationName]: Kind<RecordOf<Name>> } =
         { label: "Days", value: fixed(voyageDays, 2) },
       ];
     },
-    subject: ({ ladenRoute, cargoT }) => ladenRoute?.label || tonnes(cargoT),
+    subject: (estimate) => routeOfLeg(estimate, "laden")?.label || tonnes(estimate.cargoT),
     terms({ freightRate, freightBasis, currency }) {
       if (freightRate === null) return null;
       return `${currency} ${plain(freightRate)}${freightBasis === "lumpsum" ? " lumpsum" : "/t"}`;
@@ -76,7 +77,12 @@ export const CALCULATIONS: { [Name in CalculationName]: Kind<RecordOf<Name>> } =
       const { ifo, mgo } = calculateBunkers(plan).result;
       return [
         { label: "IFO required, t", value: fixed(ifo.requiredT, 2), bad: Boolean(ifo.shortfallT) },
-        { label: "MGO required, t", value: fixed(mgo.requiredT, 2), bad: Boolean(mgo.shortfallT) },
+        {
+          label: "MGO required, t",
+          value: fixed(mgo.requiredT, 2),
+          bad: Boolean(mgo.shortfallT),
+          leads: Boolean(mgo.shortfallT) && !ifo.shortfallT,
+        },
       ];
     },
     subject({ mode, legs, route }) {
