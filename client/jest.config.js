@@ -12,6 +12,10 @@ module.exports = {
     setupFilesAfterEnv: ["<rootDir>/tests/support/nativeMocks.ts"],
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/src/$1",
+      // Its source, as Metro takes it: Babel cannot find the worklets in its compiled gestures.
+      "^react-native-gesture-handler$": "react-native-gesture-handler/src",
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
       "\\.bin$": "<rootDir>/tests/support/assetId.js",
     },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
