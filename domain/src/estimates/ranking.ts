@@ -1,3 +1,4 @@
+import type { VesselLink } from "../fleet/frozen";
 import type { Vessel } from "../fleet/vessel";
 import { priceVoyage, type VoyageTerms } from "./result";
 import { cargoExcessT } from "./warnings";
@@ -20,20 +21,25 @@ function standing({ tcePerDay, excessT }: RankedVessel): number {
 /**
  * Prices one voyage on every vessel, best TCE first. Those that cannot lift the cargo follow those
  * that can, so that the top row is one that could be fixed; those that lack figures come last.
+ * The estimate's own ship keeps the estimate's figures, so that her row agrees with its result.
  */
-export function rankVessels(terms: VoyageTerms, fleet: readonly Vessel[]): RankedVessel[] {
+export function rankVessels(
+  terms: VoyageTerms & VesselLink,
+  fleet: readonly Vessel[],
+): RankedVessel[] {
   const priceOn = priceVoyage(terms);
   return fleet
     .map((vessel): RankedVessel => {
-      const { tcePerDay, pnl, voyageDays } = priceOn(vessel);
+      const figures = (vessel.id === terms.vesselId && terms.vessel) || vessel;
+      const { tcePerDay, pnl, voyageDays } = priceOn(figures);
       const lacks = tcePerDay.lacks();
       return {
         vessel,
         tcePerDay: tcePerDay.round(2),
         pnl: pnl.round(2),
         voyageDays: voyageDays.round(2),
-        excessT: cargoExcessT(terms.cargoT, vessel),
-        lacks: vessel.dwt === null ? [...lacks, "dwt"] : lacks,
+        excessT: cargoExcessT(terms.cargoT, figures),
+        lacks: figures.dwt === null ? [...lacks, "dwt"] : lacks,
       };
     })
     .sort((a, b) => standing(a) - standing(b) || (b.tcePerDay ?? 0) - (a.tcePerDay ?? 0));

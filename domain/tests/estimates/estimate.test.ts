@@ -115,6 +115,11 @@ describe("a leg from Distance", () => {
 });
 
 describe("which ship for this cargo", () => {
+  it("prices the estimate's own ship on the figures that were typed into it", () => {
+    const [row] = rankVessels(sampleEstimate(), [sampleVessel({ ladenKts: 9, mgoPortTpd: null })]);
+    expect(row).toMatchObject({ tcePerDay: 16785.94, lacks: [] });
+  });
+
   it("ranks by TCE, with those that cannot lift it and those that lack figures after", () => {
     const ranked = rankVessels(sampleEstimate(), [
       sampleVessel({ id: "bare", ifoSeaLadenTpd: null }),

@@ -41,8 +41,8 @@ export function WhichShip({ onClose }: { onClose: () => void }) {
           ListHeaderComponent={
             <Toolbar>
               <Text variant="secondary">
-                Best TCE first, on each ship’s Fleet figures, with the same miles and costs. Choose
-                one to put her in the estimate.
+                Best TCE first, with the same miles and costs. The other ships are on their Fleet
+                figures. Choose one to put her in the estimate.
               </Text>
             </Toolbar>
           }
