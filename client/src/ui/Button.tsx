@@ -19,8 +19,6 @@ interface ButtonProps {
   icon?: IconName;
   /** A pill as wide as its label, in place of a full-width button. */
   small?: boolean;
-  /** Takes the height of its place, to match taller buttons beside it. */
-  fill?: boolean;
   busy?: boolean;
   disabled?: boolean;
   /** Where the label alone would not say which thing it acts on. */
@@ -38,7 +36,7 @@ export function Button(props: ButtonProps) {
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      style={[styles.button, small && styles.small, props.fill && styles.fill, styles[kind]]}
+      style={[styles.button, small && styles.small, styles[kind]]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={theme[tone]} />
@@ -90,7 +88,6 @@ const useStyles = themed((theme) => ({
     gap: 8,
   },
   small: { minHeight: 44, borderRadius: 22, maxWidth: "100%", gap: 6 },
-  fill: { flexGrow: 1 },
   primary: { backgroundColor: theme.accent },
   secondary: { backgroundColor: theme.accentSoft },
   plain: { paddingHorizontal: 8 },

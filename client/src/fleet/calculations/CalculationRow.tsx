@@ -22,10 +22,12 @@ export const CalculationRow = memo(function CalculationRow({ collection, record 
   const { label, value, bad } = lines.find(({ leads }) => leads) ?? lines[0];
   const saved = record.updatedAt && format(new Date(record.updatedAt), "d MMM yyyy");
   const outdated = vessel && fleetChanges(record, vessel, figures).length > 0;
+  const title = nameOf(collection, record);
+  const vesselName = vessel?.name ?? record.vessel?.name ?? "";
   return (
     <Row
-      title={nameOf(collection, record)}
-      subtitle={[vessel?.name ?? record.vessel?.name, terms?.(record), saved]
+      title={title}
+      subtitle={[!title.startsWith(vesselName) && vesselName, terms?.(record), saved]
         .filter(Boolean)
         .join(" · ")}
       emblem={EMBLEMS[tool]}

@@ -11,20 +11,18 @@ export function HeadlineStrip({ collection }: { collection: CalculationName }) {
   const headlines = kindOf(collection).headlines(useLive(collection).value);
   return (
     <View style={styles.strip}>
-      {headlines.map(({ label, value, bad }) => (
-        <View
-          key={label}
-
-          style={styles.item}
-        >
-          <Text variant="label" numberOfLines={1}>
-            {label}
-          </Text>
-          <Text variant="title" tone={bad ? "danger" : undefined} style={styles.value}>
-            {value}
-          </Text>
-        </View>
-      ))}
+      <View style={styles.items}>
+        {headlines.map(({ label, value, bad }) => (
+          <View key={label} style={styles.item}>
+            <Text variant="label" numberOfLines={1}>
+              {label}
+            </Text>
+            <Text variant="title" tone={bad ? "danger" : undefined} style={styles.value}>
+              {value}
+            </Text>
+          </View>
+        ))}
+      </View>
       <Icon name="arrow-downward" tone="accent" />
     </View>
   );
@@ -33,14 +31,14 @@ export function HeadlineStrip({ collection }: { collection: CalculationName }) {
 const useStyles = themed((theme) => ({
   strip: {
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
-    columnGap: 12,
+    columnGap: 4,
     paddingHorizontal: 16,
     paddingVertical: 8,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: theme.separator,
   },
+  items: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: 12 },
   item: { flexGrow: 1, flexShrink: 1 },
   value: { fontVariant: ["tabular-nums"] },
 }));

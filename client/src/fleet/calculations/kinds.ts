@@ -2,9 +2,11 @@ import { calculateBunkers } from "@maritime/domain/bunkers/result";
 import { routeOfLeg } from "@maritime/domain/estimates/legs";
 import { calculateEstimate } from "@maritime/domain/estimates/result";
 import { type FigureName, PERFORMANCE_FIGURES } from "@maritime/domain/fleet/figures";
+import { formatSum } from "@maritime/domain/laytime/wording";
 import { exact, sum } from "@maritime/domain/numbers/exact";
 import type { RecordOf } from "@maritime/domain/records/collections";
 import { calculateStowage } from "@maritime/domain/stowage/result";
+import { DECIMAL_MARK } from "@/platform/locale";
 import { fixed, plain } from "@/ui/format";
 
 /** The collections whose records freeze a vessel's figures. */
@@ -60,7 +62,10 @@ export const CALCULATIONS: { [Name in CalculationName]: Kind<RecordOf<Name>> } =
     subject: (estimate) => routeOfLeg(estimate, "laden")?.label || tonnes(estimate.cargoT),
     terms({ freightRate, freightBasis, currency }) {
       if (freightRate === null) return null;
-      return `${currency} ${plain(freightRate)}${freightBasis === "lumpsum" ? " lumpsum" : "/t"}`;
+      return (
+        formatSum(freightRate, currency, DECIMAL_MARK) +
+        (freightBasis === "lumpsum" ? " lumpsum" : "/t")
+      );
     },
   },
   "bunker-plans": {

@@ -64,21 +64,7 @@ export function FleetList() {
       subtitle={inService > 0 ? counted(inService, "vessel") : undefined}
       actions={
         <>
-          {inService > 0 && (
-            <>
-              <IconButton
-                icon="content-paste"
-                label="Paste a description"
-                onPress={() => open("/fleet/paste")}
-              />
-              <IconButton
-                icon="upload-file"
-                label="Import a spreadsheet"
-                onPress={() => open("/fleet/import")}
-              />
-              <ExportFleetButton />
-            </>
-          )}
+          {inService > 0 && <ExportFleetButton />}
           <IconButton icon="add" label="Add a vessel" onPress={() => open("/fleet/new")} />
         </>
       }
@@ -100,6 +86,26 @@ export function FleetList() {
                 icon={showDeleted ? "close" : undefined}
                 onPress={() => setWantsDeleted(!showDeleted)}
               />
+            )}
+            {inService > 0 && (
+              <>
+                <Button
+                  small
+                  kind="plain"
+                  icon="content-paste"
+                  label="Paste"
+                  accessibleName="Paste a description"
+                  onPress={() => open("/fleet/paste")}
+                />
+                <Button
+                  small
+                  kind="plain"
+                  icon="upload-file"
+                  label="Import"
+                  accessibleName="Import a spreadsheet"
+                  onPress={() => open("/fleet/import")}
+                />
+              </>
             )}
           </Cluster>
         </Toolbar>

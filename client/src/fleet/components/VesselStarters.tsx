@@ -31,7 +31,7 @@ export function VesselStarters({ vessel }: { vessel: Vessel }) {
             style={styles.starter}
           >
             <IconDisc {...EMBLEMS[tool]} />
-            <Text variant="label" tone="text">
+            <Text variant="label" tone="text" style={styles.label}>
               {label}
             </Text>
           </Touch>
@@ -43,12 +43,14 @@ export function VesselStarters({ vessel }: { vessel: Vessel }) {
 
 const useStyles = themed((theme) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  label: { textAlign: "center" },
   starter: {
     flexGrow: 1,
     flexBasis: "30%",
     alignItems: "center",
     gap: 6,
-    padding: 12,
+    paddingVertical: 12,
+    paddingHorizontal: 4,
     borderRadius: 12,
     backgroundColor: theme.surface,
   },

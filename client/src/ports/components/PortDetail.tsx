@@ -58,7 +58,7 @@ function Details({ port }: { port: Port }) {
           <View style={styles.links}>
             {Object.entries(LINKS).map(([label, path]) => (
               <View key={label} style={styles.link}>
-                <Button small fill label={label} onPress={() => router.push(`${path}${id}`)} />
+                <Button small label={label} onPress={() => router.push(`${path}${id}`)} />
               </View>
             ))}
           </View>
@@ -93,4 +93,7 @@ export function PortDetail({ id }: { id: string }) {
   );
 }
 
-const styles = StyleSheet.create({ links: { flexDirection: "row", gap: 8 }, link: { flex: 1 } });
+const styles = StyleSheet.create({
+  links: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  link: { flexGrow: 1, maxWidth: "100%" },
+});
