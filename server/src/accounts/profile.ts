@@ -1,6 +1,7 @@
 import { type Profile, profileInputSchema } from "@maritime/domain/accounts/profile";
 import type { Feature } from "../context";
 import type { Database } from "../database/tables";
+import { profileAnswer as answer } from "../http/answers";
 import { Refused } from "../http/refused";
 
 export function findProfile(db: Database, memberId: string): Promise<Profile | undefined> {
@@ -15,13 +16,19 @@ export const profileFeature: Feature = {
       return profile;
     }
 
-    api.get("/profile", { schema: { summary: "Read my profile" } }, ({ memberId }) =>
+    api.get("/profile", { schema: { summary: "Read my profile", answer } }, ({ memberId }) =>
       profileOf(memberId),
     );
 
     api.post(
       "/profile",
-      { schema: { summary: "Create my profile, unless I have one", body: profileInputSchema } },
+      {
+        schema: {
+          summary: "Create my profile, unless I have one",
+          body: profileInputSchema,
+          answer,
+        },
+      },
       async ({ memberId, body }) => {
         await db
           .insertInto("profiles")
@@ -34,7 +41,7 @@ export const profileFeature: Feature = {
 
     api.put(
       "/profile",
-      { schema: { summary: "Change my profile", body: profileInputSchema } },
+      { schema: { summary: "Change my profile", body: profileInputSchema, answer } },
       async ({ memberId, body }) => {
         await db.updateTable("profiles").set(body).where("id", "=", memberId).execute();
         return profileOf(memberId);

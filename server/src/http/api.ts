@@ -20,6 +20,10 @@ declare module "fastify" {
     summary?: string;
     /** Marks, in the OpenAPI document, a route that needs no token. */
     isPublic?: boolean;
+    /** Marks a route that reads `If-Match`. */
+    takesVersion?: boolean;
+    /** Describes the body of a success. It checks nothing. */
+    answer?: z.ZodType;
   }
 }
 
@@ -49,6 +53,14 @@ export async function serveApi(
   api.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => ({
     value: validate(schema, input),
   }));
+
+  // Many clients name JSON as the type of every call, a DELETE with no body included.
+  const parseJson = api.getDefaultJsonParser("error", "error");
+  api.addContentTypeParser<string>(
+    "application/json",
+    { parseAs: "string" },
+    (request, body, done) => (body === "" ? done(null, undefined) : parseJson(request, body, done)),
+  );
 
   api.decorateRequest("memberId", "");
   api.decorateRequest("signInId", "");

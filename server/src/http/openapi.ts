@@ -17,15 +17,25 @@ export function collectApiRoutes(http: FastifyInstance): ApiRoute[] {
   return routes;
 }
 
-export function jsonSchemaOf(schema: unknown): z.core.JSONSchema.BaseSchema {
+export function jsonSchemaOf(
+  schema: unknown,
+  io: "input" | "output" = "input",
+): z.core.JSONSchema.BaseSchema {
   if (!(schema instanceof z.ZodType)) return {};
-  const { $schema, ...rest } = z.toJSONSchema(schema, { io: "input", unrepresentable: "any" });
+  const { $schema, ...rest } = z.toJSONSchema(schema, { io, unrepresentable: "any" });
   return rest;
 }
 
 const json = (schema: object) => ({ "application/json": { schema } });
 
 const refusal = z.object({ code: z.string(), message: z.string(), field: z.string().nullable() });
+
+const IF_MATCH = {
+  name: "If-Match",
+  in: "header",
+  description: "The `version` that the change is based on. A new record has none.",
+  schema: { type: "string" },
+};
 
 function operationOf({ url, schema }: ApiRoute) {
   const path = jsonSchemaOf(schema.params).properties ?? {};
@@ -50,13 +60,16 @@ function operationOf({ url, schema }: ApiRoute) {
         schema: path[name] ?? { type: "string" },
       })),
       ...named("query", schema.querystring),
-      ...named("header", schema.headers),
+      ...(schema.takesVersion ? [IF_MATCH] : []),
     ],
     requestBody: schema.body
       ? { required: true, content: json(jsonSchemaOf(schema.body)) }
       : undefined,
     responses: {
-      "2XX": { description: "Done" },
+      "2XX": {
+        description: "Done",
+        content: schema.answer && json(jsonSchemaOf(schema.answer, "output")),
+      },
       default: { description: "Refused", content: json({ $ref: "#/components/schemas/Refusal" }) },
     },
   };

@@ -5,6 +5,7 @@ import type { Port } from "@maritime/domain/ports/port";
 import { recordId, text } from "@maritime/domain/records/fields";
 import * as z from "zod";
 import type { Feature } from "../context";
+import { conditionsAnswer, portAnswer } from "../http/answers";
 import { Refused } from "../http/refused";
 import { conditionsReader } from "./conditions";
 import { readCongestion, reportCongestion } from "./congestion";
@@ -46,7 +47,13 @@ export const portsFeature: Feature = {
 
     api.get(
       "/ports",
-      { schema: { summary: "Search ports by name or code", querystring: searchSchema } },
+      {
+        schema: {
+          summary: "Search ports by name or code",
+          querystring: searchSchema,
+          answer: z.array(portAnswer),
+        },
+      },
       async ({ memberId, query }) =>
         asOfNow((await readDirectory(db)).search(query.q).slice(0, query.limit), memberId),
     );
@@ -70,13 +77,13 @@ export const portsFeature: Feature = {
 
     api.get(
       "/ports/:id",
-      { schema: { summary: "Read a port", params } },
+      { schema: { summary: "Read a port", params, answer: portAnswer } },
       async ({ memberId, params }) => (await asOfNow([await portOf(params.id)], memberId))[0],
     );
 
     api.get(
       "/ports/:id/conditions",
-      { schema: { summary: "Read a port's weather and waves", params } },
+      { schema: { summary: "Read a port's weather and waves", params, answer: conditionsAnswer } },
       async ({ params }) => {
         const conditions = await readConditions(await portOf(params.id));
         return { ...conditions, stale: isStale(conditions.fetchedAt, clock()) };

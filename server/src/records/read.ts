@@ -70,6 +70,28 @@ export async function flatten(db: Database, rows: StoredRecord[]): Promise<FlatR
   );
 }
 
+/**
+ * A voyage whose estimate is deleted reads as unlinked. The stored row is left for the app to change,
+ * since a write here would conflict with the edits that the same device has queued.
+ */
+export async function withoutDeadLinks(db: Database, rows: RecordRow[]): Promise<RecordRow[]> {
+  if (rows[0]?.collection !== "voyages") return rows;
+  const estimateOf = (row: RecordRow) => (valueOf(row)?.estimateId ?? "") as string;
+  const deleted = await db
+    .selectFrom("records")
+    .select("id")
+    .where("ownerId", "=", rows[0].ownerId)
+    .where("collection", "=", "estimates")
+    .where("id", "in", rows.map(estimateOf))
+    .where("size", "=", 0)
+    .execute();
+  return rows.map((row) =>
+    deleted.some(({ id }) => id === estimateOf(row))
+      ? { ...row, value: JSON.stringify({ ...valueOf(row), estimateId: null }) }
+      : row,
+  );
+}
+
 /** A collection's records by id, a few at a time, since it may hold 50,000. */
 export async function* listRecords(
   db: Database,
@@ -83,7 +105,7 @@ export async function* listRecords(
       .orderBy("id")
       .limit(LIST_PAGE_ROWS)
       .execute();
-    yield await flatten(db, rows);
+    yield await flatten(db, await withoutDeadLinks(db, rows));
     after = rows[LIST_PAGE_ROWS - 1]?.id;
   }
 }

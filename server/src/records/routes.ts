@@ -11,13 +11,16 @@ import {
 import type { FastifyReply, FastifyRequest } from "fastify";
 import * as z from "zod";
 import type { Context } from "../context";
+import type { Database } from "../database/tables";
+import { changesAnswer, recordAnswer, tombstoneAnswer } from "../http/answers";
 import type { Api } from "../http/api";
 import { streamJson } from "../http/json-stream";
 import { Refused } from "../http/refused";
 import { createAnnouncer } from "./announce";
 import { readChanges } from "./changes";
 import { createWriter } from "./group-commit";
-import { findRow, flatten, listRecords } from "./read";
+import { readInstantsAsPortTime } from "./port-times";
+import { findRow, flatten, listRecords, withoutDeadLinks } from "./read";
 import { baseVersionOf, knownVersionOf, restored, versionSchema, wasIssued } from "./versions";
 
 const MAX_DEPTH = 32;
@@ -37,7 +40,11 @@ function isPlainData(value: unknown, depth = 0): boolean {
 }
 
 /** The address names the record, so the body need not. */
-async function prepareBody({ body, params }: FastifyRequest): Promise<void> {
+async function prepareBody(
+  db: Database,
+  collection: Collection,
+  { body, params }: FastifyRequest,
+): Promise<void> {
   if (!isPlainData(body)) {
     const message = `A record holds finite numbers, and nests at most ${MAX_DEPTH} levels deep.`;
     throw new Refused(422, "INVALID", message);
@@ -46,6 +53,8 @@ async function prepareBody({ body, params }: FastifyRequest): Promise<void> {
   if ((body.id ??= params.id) !== params.id) {
     throw new Refused(422, "ID_MISMATCH", "The id differs from the address's.", { field: "id" });
   }
+  if (collection === "liked-ports") body.portId ??= body.id;
+  if (collection === "laytime") await readInstantsAsPortTime(db, body);
 }
 
 async function* withoutDeleted(pages: AsyncIterable<FlatRecord[]>) {
@@ -77,7 +86,13 @@ export function recordRoutes(api: Api, context: Context): void {
 
   api.get(
     "/changes",
-    { schema: { summary: "Page through the changes to my records", querystring: changesQuery } },
+    {
+      schema: {
+        summary: "Page through the changes to my records",
+        querystring: changesQuery,
+        answer: changesAnswer,
+      },
+    },
     async (request) => {
       const { memberId, query } = request;
       const known = knownVersionOf(request) ?? query.after;
@@ -88,10 +103,17 @@ export function recordRoutes(api: Api, context: Context): void {
 
   for (const collection of Object.keys(COLLECTIONS) as Collection[]) {
     const { noun, schema } = COLLECTIONS[collection];
+    const answer = recordAnswer(collection);
 
     api.get(
       `/${collection}`,
-      { schema: { summary: `List every ${noun} of mine`, querystring: listQuery } },
+      {
+        schema: {
+          summary: `List every ${noun} of mine`,
+          querystring: listQuery,
+          answer: z.array(answer),
+        },
+      },
       ({ memberId, query }, reply) => {
         const pages = listRecords(db, memberId, collection);
         return streamJson(reply, query.includeDeleted ? pages : withoutDeleted(pages));
@@ -100,20 +122,26 @@ export function recordRoutes(api: Api, context: Context): void {
 
     api.get(
       `/${collection}/:id`,
-      { schema: { summary: `Read one ${noun}`, params } },
+      { schema: { summary: `Read one ${noun}`, params, answer } },
       async ({ memberId, params: { id } }, reply) => {
         const row = await findRow(db, { ownerId: memberId, collection, id });
         if (!row?.value) throw new Refused(404, "NOT_FOUND", `You have no such ${noun}.`);
         reply.header("etag", `"${row.version}"`);
-        return (await flatten(db, [row]))[0];
+        return (await flatten(db, await withoutDeadLinks(db, [row])))[0];
       },
     );
 
     api.put(
       `/${collection}/:id`,
       {
-        schema: { summary: `Save one ${noun}, over the version in If-Match`, params, body: schema },
-        preValidation: prepareBody,
+        schema: {
+          summary: `Save one ${noun}, over the version in If-Match`,
+          params,
+          body: schema,
+          takesVersion: true,
+          answer,
+        },
+        preValidation: (request) => prepareBody(db, collection, request),
       },
       (request, reply) =>
         write(request, reply, { collection, ...request.params, value: contentOf(request.body) }),
@@ -121,7 +149,14 @@ export function recordRoutes(api: Api, context: Context): void {
 
     api.delete(
       `/${collection}/:id`,
-      { schema: { summary: `Delete one ${noun}, at the version in If-Match`, params } },
+      {
+        schema: {
+          summary: `Delete one ${noun}, at the version in If-Match`,
+          params,
+          takesVersion: true,
+          answer: collection === "vessels" ? z.union([answer, tombstoneAnswer]) : tombstoneAnswer,
+        },
+      },
       (request, reply) => write(request, reply, { collection, ...request.params, value: null }),
     );
   }

@@ -107,6 +107,7 @@ test("a file that is no whole backup of this format is refused, and nothing chan
     expect(answer).toMatchObject({ code: 1, stderr: expect.stringContaining(reason) });
   }
   expect((await server.admin("backup", server.file("good"))).stderr).toContain("exists already");
+  expect((await server.admin("backup", server.file("no/such"))).stderr).toContain("no folder");
   expect(await everyRow(server.db)).toEqual(before);
   expect(readdirSync(server.settings.DATA_DIR).join()).not.toMatch(/partial|restor/);
 }, 180_000);

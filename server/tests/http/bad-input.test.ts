@@ -97,7 +97,10 @@ describeOnBothDatabases(
           if (statusCode >= 500 || !isRefusal || body.includes(PRIVATE_MARK)) {
             faults.push(`${statusCode} ${route.method} ${JSON.stringify(call).slice(0, 500)}`);
           }
-          if (statusCode < 300) reached.add(`${route.method} ${route.url}`);
+          if (statusCode >= 300) continue;
+          reached.add(`${route.method} ${route.url}`);
+          const { error } = route.schema.answer?.safeParse(JSON.parse(body)) ?? {};
+          if (error) faults.push(`${route.method} ${route.url} is not as described: ${error}`);
         }
       }
 

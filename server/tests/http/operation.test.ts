@@ -59,6 +59,12 @@ test("the log is JSON lines, with no token, password, address or record content"
   }
 });
 
+test("a command says when it starts a new install, as it does after a forgotten setting", async () => {
+  const { environment } = await install();
+  expect((await runAdmin(environment, "invite")).stderr).toContain("new install");
+  expect((await runAdmin(environment, "invite")).stderr).toBe("");
+});
+
 test("a shutdown finishes the write under way", async () => {
   const { environment } = await install();
   const server = await spawn(environment);
@@ -167,9 +173,11 @@ test("the OpenAPI document describes every route, from its schemas", async () =>
   for (const { method, url } of server.routes) {
     expect(paths[url.replace(/:(\w+)/g, "{$1}")][method.toLowerCase()].summary, url).toBeTruthy();
   }
-  const { requestBody, parameters } = paths["/api/vessels/{id}"].put;
+  const { requestBody, parameters, responses } = paths["/api/vessels/{id}"].put;
   expect(requestBody.content["application/json"].schema.required).toContain("ladenKts");
   expect(parameters).toContainEqual(expect.objectContaining({ name: "id", in: "path" }));
+  expect(parameters).toContainEqual(expect.objectContaining({ name: "If-Match", in: "header" }));
+  expect(responses["2XX"].content["application/json"].schema.required).toContain("version");
   expect(paths["/api/ports"].get.parameters).toContainEqual(
     expect.objectContaining({ name: "q", in: "query" }),
   );

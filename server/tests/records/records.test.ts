@@ -32,6 +32,61 @@ describeOnBothDatabases("private records", (server) => {
     }
   });
 
+  it("takes a DELETE that names JSON as its type and has no body", async () => {
+    const ann = await server.member();
+    const { body } = await ann.put("/api/agents/a1", agent);
+    const headers = { ...over(body), "content-type": "application/json" };
+    expect((await ann.delete("/api/agents/a1", headers)).body.deleted).toBe(true);
+    expect((await ann.put("/api/agents/a2", undefined, headers)).status).toBe(422);
+  });
+
+  it("stores laytime instants as port time, and refuses those that it cannot keep exactly", async () => {
+    const ann = await server.member();
+    const save = (call: object) =>
+      ann.put("/api/laytime/l1", {
+        rule: "SHEX",
+        ports: [{ kind: "load", portId: "NLRTM", ...call }],
+      });
+    const { body } = await save({
+      norTendered: "2026-03-28T06:00:00.000Z",
+      commencement: "2026-03-28T12:00",
+      completed: "2026-03-30T23:30:00-04:00",
+      events: [{ type: "rain", from: "2026-03-29T00:30Z", to: "2026-03-29T01:30:00Z" }],
+    });
+    expect(body.ports[0]).toMatchObject({
+      tz: "Europe/Amsterdam",
+      norTendered: "2026-03-28T07:00",
+      commencement: "2026-03-28T12:00",
+      completed: "2026-03-31T05:30",
+      events: [{ from: "2026-03-29T01:30", to: "2026-03-29T03:30" }],
+    });
+
+    for (const [call, reason] of [
+      [{ completed: "2026-03-30T12:00:30Z" }, "whole minute"],
+      [{ completed: "2026-10-25T01:30:00Z" }, "twice"],
+      [{ completed: "2026-02-30T12:00:00Z" }, "Enter a date"],
+      [{ completed: "2026-03-30T12:00:00Z", portId: "ZZZZZ" }, "tz"],
+    ] as const) {
+      expect(await save(call)).toMatchObject({
+        status: 422,
+        body: { field: "ports.0.completed", message: expect.stringContaining(reason) },
+      });
+    }
+  });
+
+  it("shows a voyage without its link once the estimate is deleted", async () => {
+    const ann = await server.member();
+    const { body } = await ann.put("/api/estimates/e1", { name: "Grain" });
+    await ann.put("/api/voyages/y1", { name: "One", vesselId: "v1", estimateId: "e1" });
+    await ann.put("/api/voyages/y2", { name: "Two", vesselId: "v1", estimateId: "unsent" });
+    await ann.delete("/api/estimates/e1", over(body));
+    expect((await ann.get("/api/voyages/y1")).body.estimateId).toBeNull();
+    expect((await ann.get("/api/voyages")).body).toMatchObject([
+      { estimateId: null },
+      { estimateId: "unsent" },
+    ]);
+  });
+
   it("lets exactly one of many racing edits win", async () => {
     const ann = await server.member();
     const { body } = await ann.put("/api/vessels/v1", vessel);
