@@ -41,6 +41,11 @@ test("an estimate starts a voyage, which starts a laytime that outlives it", asy
   await button(page, "Start a laytime calculation").click();
   await expect(button(page, "Vessel: Aurora")).toBeVisible();
   await expect(page.getByRole("textbox", { name: "Cargo" })).toHaveValue("55,000");
+  await fillIn(page, { Cargo: "54,873.412" });
+  await button(page, /^2\. Discharge/).click();
+  await button(page, "Use the quantity loaded").click();
+  await expect(page.getByRole("textbox", { name: "Cargo" })).toHaveValue("54,873.412");
+  await button(page, /^1\. Load/).click();
   await enterWeekendCall(page);
   await button(page, "Remove call 2").click();
   await button(page, "Remove").click();

@@ -1,3 +1,4 @@
+import { exact, sum } from "../numbers/exact";
 import type { Voyage } from "../voyages/voyage";
 import {
   laytimeCallSchema,
@@ -10,6 +11,14 @@ import { EVENT_TERMS, type EventType } from "./terms";
 
 export function startCall(kind: LaytimeCall["kind"], cargoT: number | null = null): LaytimeCall {
   return laytimeCallSchema.parse({ kind, cargoT, allowedBasis: cargoT ? "rate" : "hours" });
+}
+
+/** What was loaded, to offer at the only discharge call. Null where that is not known. */
+export function cargoToDischarge(calls: readonly LaytimeCall[], position: number): number | null {
+  const loads = calls.filter(({ kind }) => kind === "load");
+  if (calls[position]?.kind !== "discharge" || loads.length !== calls.length - 1) return null;
+  const tonnes = loads.map((call) => exact(call.allowedBasis === "rate" ? call.cargoT : null));
+  return sum(tonnes).round(6) || null;
 }
 
 /** A fresh calculation. One for a voyage takes her name, currency and cargo, and has both ends. */

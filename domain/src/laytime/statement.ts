@@ -133,7 +133,7 @@ export function assumptionsOf(laytime: Pick<Laytime, "reversible">): string[] {
   return [
     "Times are port time. Time runs from commencement to completion, and counts in full unless a row says otherwise. Where events overlap, the lowest share applies.",
     "Excluded days run from 00:00 to 24:00, and do not count even if used.",
-    "Once on demurrage, always on demurrage: from the moment laytime expires all time counts, except in rows marked as applying on demurrage.",
+    "Laytime expires at the end of the minute in which it runs out. Once on demurrage, always on demurrage: from then all time counts, except in rows marked as applying on demurrage.",
     laytime.reversible
       ? "Laytime is reversible: the allowances form one pool, used in order of commencement."
       : "Laytime is not reversible: each port is settled in money, and the sums are netted.",

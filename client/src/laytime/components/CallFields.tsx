@@ -1,11 +1,14 @@
 import { allowedMinutes } from "@maritime/domain/laytime/calculate";
 import type { LiveLaytime } from "@maritime/domain/laytime/live";
+import { cargoToDischarge } from "@maritime/domain/laytime/start";
 import { warningsFor } from "@maritime/domain/laytime/statement";
 import { CALL_KINDS } from "@maritime/domain/laytime/wording";
 import { useWatch } from "react-hook-form";
+import { FieldAction } from "@/fleet/components/FieldAction";
 import { NumberField, SegmentedField } from "@/forms/fields";
 import { duration, wholeTime } from "@/laytime/figures";
 import { faultAt, useLaytimeForm } from "@/laytime/hooks/useLiveLaytime";
+import { plain } from "@/ui/format";
 import { SelectRow } from "@/ui/inputs/choiceRows";
 import { Section } from "@/ui/Section";
 import { EventList } from "./EventList";
@@ -43,6 +46,7 @@ export function CallFields({ position, live }: { position: number; live: LiveLay
   const call = live.laytime?.ports[position];
   const minutes = call ? allowedMinutes(call) : null;
   const allowed = minutes === null ? undefined : `Allows ${duration(minutes * 100)}.`;
+  const loaded = live.laytime && cargoToDischarge(live.laytime.ports, position);
   const warnings = warningsFor({
     norTendered: wholeTime(nor),
     commencement: wholeTime(commencement),
@@ -65,7 +69,23 @@ export function CallFields({ position, live }: { position: number; live: LiveLay
         />
         {(basis === "rate" || atFault("cargoT") || atFault("rateTpd")) && (
           <>
-            <NumberField control={control} name={`${at}.cargoT`} label="Cargo" unit="t" />
+            <NumberField
+              control={control}
+              name={`${at}.cargoT`}
+              label="Cargo"
+              unit="t"
+              footer={
+                loaded !== null &&
+                loaded !== call?.cargoT && (
+                  <FieldAction
+                    note={`${plain(loaded)} t was loaded.`}
+                    label="Use that"
+                    accessibleName="Use the quantity loaded"
+                    onPress={() => setValue(`${at}.cargoT`, loaded)}
+                  />
+                )
+              }
+            />
             <NumberField
               control={control}
               name={`${at}.rateTpd`}

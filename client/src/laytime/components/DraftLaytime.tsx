@@ -47,11 +47,12 @@ export function DraftLaytime({ editor, onFinalise, deleteButton }: Props) {
     else void inform("Nothing to export yet", problem);
   }
 
+  const unsavedTitle = editor.form.getValues("name") || "New laytime";
   if (editor.missing) return <FormScreen editor={editor} title="Laytime" />;
   return (
     <FormScreen
       editor={editor}
-      title={editor.record ? laytimeTitle(editor.record) : "New laytime"}
+      title={editor.record ? laytimeTitle(editor.record) : unsavedTitle}
       subtitle={balance ? `${balance.kind} ${balance.amount}` : "Draft"}
       actions={<Button small kind="plain" label="Export" busy={exporting} onPress={exportDraft} />}
     >

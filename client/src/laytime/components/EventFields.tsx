@@ -53,7 +53,6 @@ export function EventFields({ position, index, faults, onRemove, onDone }: Props
 
   return (
     <View role="group" aria-label={`Event ${index + 1}`}>
-      <View style={styles.openMark} />
       <SelectField
         control={control}
         name={`${at}.type`}
@@ -95,6 +94,7 @@ export function EventFields({ position, index, faults, onRemove, onDone }: Props
         <Button small kind="danger" label="Remove event" onPress={onRemove} />
         <Button small label="Done" onPress={onDone} />
       </View>
+      <View style={styles.openMark} />
     </View>
   );
 }

@@ -1,3 +1,5 @@
+import { plainDate } from "@maritime/domain/records/fields";
+import { formatDate } from "@maritime/domain/time/wallClock";
 import { useController } from "react-hook-form";
 import type { LaytimeValues } from "@/laytime/hooks/useLiveLaytime";
 import { DateRow } from "@/ui/inputs/dateRows";
@@ -7,6 +9,12 @@ interface Props {
   /** What one is called, such as "Holiday". */
   label: string;
   hint?: string;
+}
+
+/** A browser may put the month first, and a holiday in the wrong month changes the money unseen. */
+function inWords(typed: string | null): string | undefined {
+  const { data } = plainDate.safeParse(typed);
+  return data && formatDate(data);
 }
 
 /** A row a date, and always a blank one after them for the next. */
@@ -19,7 +27,7 @@ export function HolidayFields({ name, label, hint }: Props) {
       <DateRow
         key={index}
         label={next ? `Add a ${label.toLowerCase()}` : `${label} ${index + 1}`}
-        hint={next ? hint : undefined}
+        hint={next ? hint : inWords(date)}
         error={next ? fieldState.error?.message : undefined}
         value={date}
         onChange={(picked) =>

@@ -67,7 +67,11 @@ export const TermsFields = memo(function TermsFields() {
           hint="Blank is half the demurrage rate; 0 is no despatch."
         />
         <SwitchField control={control} name="reversible" label="Reversible" />
-        <HolidayFields name="holidays" label="Holiday" />
+        <HolidayFields
+          name="holidays"
+          label="Holiday"
+          hint="For every port. One port's own holidays go under its call."
+        />
       </Section>
       <Section folded title="Charter party, name and currency">
         <TextField control={control} name="name" label="Name" limit={80} />
