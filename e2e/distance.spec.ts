@@ -91,6 +91,9 @@ test("Use in estimate carries the miles and the vessel, one leg at a time", asyn
   const field = (name: string) => page.getByRole("textbox", { name, exact: true });
   await seed(device, { vessels: [sampleVessel()] });
   await awaitVessel(page, sampleVessel());
+  await button(page, "Start: Estimate").click();
+  await field("Name").fill("Left unsaved");
+  await review(page, "estimate-unsaved");
   await page.goto("/distance?from=NLRTM&vesselId=supramax");
   await choosePort(page, "To", "SGSIN");
   const [nm, ecaNm] = [await figureOf(page, "Distance"), await figureOf(page, "Inside ECAs")];
@@ -104,6 +107,7 @@ test("Use in estimate carries the miles and the vessel, one leg at a time", asyn
   await expect(button(page, /^Vessel: Test Supramax/)).toBeVisible();
   await expect(field("Laden distance")).toHaveValue(nm.toLocaleString("en-GB"));
   await expect(field("ECA miles")).toHaveValue(ecaNm.toLocaleString("en-GB"));
+  await expect(field("Name")).toHaveValue("");
 
   await button(page, "From Distance: ballast leg").click();
   await expect(button(page, /^To: Rotterdam/)).toBeVisible();
@@ -119,6 +123,11 @@ test("Use in estimate carries the miles and the vessel, one leg at a time", asyn
   await button(page, "Reset Laden distance").click();
   await expect(field("Laden distance")).toHaveValue(nm.toLocaleString("en-GB"));
   await expect(shown(page, /uses the Suez Canal/).first()).toBeVisible();
+
+  await button(page, "Save").click();
+  await expect(page).not.toHaveURL(/new/);
+  await page.goto("/estimates/new?vesselId=supramax");
+  await expect(field("Name")).toHaveValue("Left unsaved");
 });
 
 test("Acceptance 8: too little ROB gives a shortfall and a port before it", async ({ device }) => {

@@ -12,11 +12,11 @@ import { VoyageFields } from "./VoyageFields";
 import { WhichShip } from "./WhichShip";
 
 // Each field follows the form by itself, so the first key need not draw them all again.
-const Inputs = memo(function Inputs({ restored }: { restored: boolean }) {
+const Inputs = memo(function Inputs() {
   return (
     <>
       <VesselAndSpeeds />
-      <VoyageFields restored={restored} />
+      <VoyageFields />
       <MoneyFields />
       <ConsumptionFields />
     </>
@@ -49,7 +49,7 @@ export function Estimator(route: CalculatorRoute) {
         </>
       }
     >
-      <Inputs restored={editor.restored} />
+      <Inputs />
       {ranking && <WhichShip onClose={() => setRanking(false)} />}
     </CalculatorScreen>
   );

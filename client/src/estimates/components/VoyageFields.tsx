@@ -12,9 +12,9 @@ import { plain } from "@/ui/format";
 import { FieldFrame } from "@/ui/inputs/FieldFrame";
 import { Section } from "@/ui/Section";
 
-export function VoyageFields({ restored }: { restored: boolean }) {
+export function VoyageFields() {
   const { control } = useFormContext<Estimate>();
-  const askDistance = useLegHandover(restored);
+  const askDistance = useLegHandover();
   const [ecaNm, ecaBallastNm] = useWatch({ control, name: ["ecaNm", "ecaBallastNm"] });
   return (
     <Section title="Voyage" footer="ECA miles and days are part of the totals.">

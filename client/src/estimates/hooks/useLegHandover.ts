@@ -2,7 +2,7 @@ import type { Condition } from "@maritime/domain/bunkers/fuel";
 import { choiceForLeg, type MeasuredLeg, replaceLeg } from "@maritime/domain/estimates/legs";
 import { takeFigures } from "@maritime/domain/fleet/frozen";
 import { router, useFocusEffect } from "expo-router";
-import { useCallback, useEffect, useEffectEvent, useState } from "react";
+import { useCallback, useEffect, useEffectEvent } from "react";
 import { useFormContext } from "react-hook-form";
 import { chooseRoute } from "@/distance/hooks/useRouteChoice";
 import { readLive, useChangeFields } from "@/fleet/calculations/useLive";
@@ -30,14 +30,10 @@ export function sendLegToEstimate(leg: MeasuredLeg, vesselId: string | null): vo
   }
 }
 
-/**
- * Lets the enclosing estimate take legs from Distance, and returns the way to ask for one.
- * `restored` says that unsaved typing has just come back, and the leg must go into that.
- */
-export function useLegHandover(restored: boolean): (condition: Condition) => void {
+/** Lets the enclosing estimate take legs from Distance, and returns the way to ask for one. */
+export function useLegHandover(): (condition: Condition) => void {
   const form = useFormContext();
   const changeFields = useChangeFields();
-  const [openedWith] = useState(waiting);
 
   function receive({ leg, vesselId }: Handover): void {
     const estimate = readLive("estimates", form.getValues()).value;
@@ -48,11 +44,11 @@ export function useLegHandover(restored: boolean): (condition: Condition) => voi
   }
 
   const takeWaiting = useEffectEvent(() => {
-    if (!openedWith || (waiting !== openedWith && !restored)) return;
+    if (waiting) receive(waiting);
     waiting = null;
-    receive(openedWith);
   });
-  useEffect(() => takeWaiting(), [restored]);
+  // Once the editor is watching, so that the leg counts as typed and no older draft replaces it.
+  useEffect(() => void Promise.resolve().then(() => takeWaiting()), []);
 
   const stopAsking = useCallback(() => void (asker = null), []);
   useFocusEffect(stopAsking);
