@@ -108,7 +108,6 @@ export function PickerRow({
         <Text
           variant={value ? "rowTitle" : "field"}
           tone={value ? "text" : "accent"}
-          numberOfLines={2}
           style={styles.picked}
         >
           {value ?? placeholder}
