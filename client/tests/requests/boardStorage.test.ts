@@ -19,7 +19,8 @@ function device() {
     removeMany: async (keys: string[]) => keys.forEach((key) => values.delete(key)),
   };
   async function openTab() {
-    const store = new BoardStorage(createCache(storage as any, "", () => true));
+    const gate = { opened: async () => {}, isOpen: () => true };
+    const store = new BoardStorage(createCache(storage as any, "", gate));
     const board = await store.load();
     return { copy: board.copy, save: () => store.save(board) };
   }
