@@ -113,8 +113,9 @@ test("each tab keeps its own typing, and is told when the record changes under i
   await other.goto("/fleet/new");
   await fillIn(other, { Deadweight: 58_000 });
   await expect(labelled(other, "Name")).toHaveValue("");
-  for (const tab of [page, other]) await tab.reload();
+  await page.reload();
   await expect(labelled(page, "Name")).toHaveValue("Test One");
+  await other.reload();
   await expect(labelled(other, "Deadweight")).toHaveValue("58,000");
 
   await button(page, "Save").click();
