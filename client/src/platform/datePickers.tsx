@@ -1,6 +1,7 @@
 import MaterialIcons from "@expo/vector-icons/MaterialIcons";
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { format, parseISO } from "date-fns";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 import { useState, type PropsWithChildren } from "react";
 import { Button, Keyboard, Modal, Platform, Pressable, StyleSheet, Text, View } from "react-native";
 import type { ClockPickerProps, DayPickerProps } from "./controls";

@@ -2,7 +2,7 @@ import chartAsset from "@maritime/domain/data/sea-chart.bin";
 import { readSeaChart, type SeaChart } from "@maritime/domain/distance/chart/seaChart";
 import { queryOf, type RouteChoice } from "@maritime/domain/distance/choice";
 import { findSeaRoute, type RouteFault, type SeaRoute } from "@maritime/domain/distance/seaRoute";
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import { useEffect, useMemo } from "react";
 import { proxy, ref, useSnapshot } from "valtio";
 import { readAssetBytes } from "@/platform/assetBytes";
