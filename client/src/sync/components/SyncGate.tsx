@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from "react";
 import { deviceSync } from "@/sync/deviceSync";
+import { useParseAhead } from "@/sync/hooks/useParseAhead";
 import { useSyncStatus } from "@/sync/hooks/useSyncStatus";
 import { Button } from "@/ui/Button";
 import { EmptyState, Loading } from "@/ui/EmptyState";
@@ -7,6 +8,7 @@ import { EmptyState, Loading } from "@/ui/EmptyState";
 /** Shows screens only once the records are read, so that none mistakes "not yet" for "none". */
 export function SyncGate({ children }: PropsWithChildren) {
   const { ready, loadFailure } = useSyncStatus();
+  useParseAhead(ready);
   if (ready) return children;
   if (!loadFailure) return <Loading label="Opening your records" />;
   return (

@@ -52,6 +52,11 @@ class CollectionView<Item> {
     return isSame ? this.items : (this.items = items);
   }
 
+  /** Parses the records that `list` has yet to, one a step. */
+  *parseAhead(): Generator<void> {
+    for (const id of [...this.stale]) yield void this.entry(id);
+  }
+
   unreadableCount(): number {
     const { length } = this.list();
     return this.entries.size - length;
@@ -113,6 +118,11 @@ export class RecordViews {
     index.subscribe((changed) => {
       for (const { kind, id } of changed) this.views.get(kind)?.touch(id);
     });
+  }
+
+  /** Every collection's `parseAhead`, in turn. */
+  *parseAhead(): Generator<void> {
+    for (const name of Object.keys(COLLECTIONS) as Collection[]) yield* this.of(name).parseAhead();
   }
 
   of<Name extends Collection>(collection: Name): CollectionView<RecordOf<Name>> {
