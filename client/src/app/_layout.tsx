@@ -11,6 +11,7 @@ import { SyncGate } from "@/sync/components/SyncGate";
 import { useSyncLifecycle } from "@/sync/hooks/useSyncLifecycle";
 import { CrashScreen } from "@/settings/components/CrashScreen";
 import { useCrashReports } from "@/settings/hooks/useCrashReports";
+import { Themed } from "@/ui/theme";
 
 export const unstable_settings = { screenErrorBoundary: CrashScreen };
 
@@ -20,14 +21,16 @@ export default function RootLayout() {
   useLiveBoard();
   usePortUpdates();
   return (
-    <AppFrame showTools={useIsAppOpen()}>
-      <SessionGate>
-        <SyncGate>
-          <LastVesselGate>
-            <RootStack />
-          </LastVesselGate>
-        </SyncGate>
-      </SessionGate>
-    </AppFrame>
+    <Themed>
+      <AppFrame showTools={useIsAppOpen()}>
+        <SessionGate>
+          <SyncGate>
+            <LastVesselGate>
+              <RootStack />
+            </LastVesselGate>
+          </SyncGate>
+        </SessionGate>
+      </AppFrame>
+    </Themed>
   );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet, Text as NativeText, type TextProps } from "react-native";
-import { useTheme, type Status } from "./theme";
+import { themed, type Status } from "./theme";
 
 export type Tone = "text" | "textSecondary" | "onColour" | Status;
 
@@ -10,12 +10,20 @@ interface Props extends TextProps {
 
 /** All of the app's text. `secondary` and `label` are grey unless a tone is given. */
 export function Text({ variant = "body", tone, style, ...rest }: Props) {
-  const theme = useTheme();
+  const tones = useTones();
   const usual = variant === "secondary" || variant === "label" ? "textSecondary" : "text";
-  return (
-    <NativeText {...rest} style={[variants[variant], { color: theme[tone ?? usual] }, style]} />
-  );
+  return <NativeText {...rest} style={[variants[variant], tones[tone ?? usual], style]} />;
 }
+
+const useTones = themed((theme) => ({
+  text: { color: theme.text },
+  textSecondary: { color: theme.textSecondary },
+  onColour: { color: theme.onColour },
+  accent: { color: theme.accent },
+  success: { color: theme.success },
+  warning: { color: theme.warning },
+  danger: { color: theme.danger },
+}));
 
 const variants = StyleSheet.create({
   figure: { fontSize: 24, fontWeight: "700", fontVariant: ["tabular-nums"] },

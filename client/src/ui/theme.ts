@@ -1,4 +1,12 @@
-import { StyleSheet, useColorScheme } from "react-native";
+import {
+  createContext,
+  createElement,
+  type PropsWithChildren,
+  type ReactNode,
+  use,
+  useSyncExternalStore,
+} from "react";
+import { Appearance, StyleSheet } from "react-native";
 
 const LIGHT = {
   scheme: "light" as "light" | "dark",
@@ -70,8 +78,28 @@ export const TOOL_COLOURS = {
 
 export const ON_TOOL_COLOUR = "#FFFFFF";
 
+const ThemeContext = createContext(LIGHT);
+
+/** Kept here, because asking Chromium for the scheme as it changes swallows the change's event. */
+let scheme = Appearance.getColorScheme();
+
+function watchScheme(onChange: () => void): () => void {
+  const watch = Appearance.addChangeListener(({ colorScheme }) => {
+    scheme = colorScheme;
+    onChange();
+  });
+  scheme = Appearance.getColorScheme();
+  return () => watch.remove();
+}
+
+/** Follows the device's scheme once, for the hundreds of parts that a screen draws. */
+export function Themed({ children }: PropsWithChildren): ReactNode {
+  const value = useSyncExternalStore(watchScheme, () => (scheme === "dark" ? DARK : LIGHT));
+  return createElement(ThemeContext, { value }, children);
+}
+
 export function useTheme(): Theme {
-  return useColorScheme() === "dark" ? DARK : LIGHT;
+  return use(ThemeContext);
 }
 
 /** Turns a stylesheet that needs colours into a hook. Each scheme's sheet is built once. */
