@@ -1,3 +1,4 @@
+import { memo, useCallback, useRef } from "react";
 import {
   useController,
   type Control,
@@ -45,14 +46,20 @@ export function useField<Values extends FieldValues, Value>(
   blank: Value,
 ): BoundValue<Value> {
   const { field, fieldState } = useController({ control: props.control, name: props.name });
+  const { onChange, onBlur } = field;
+  const latest = useRef(props);
+  latest.current = props;
   return {
     value: (field.value as Value | undefined) ?? blank,
     error: fieldState.error?.message ?? props.error,
-    onChange(value) {
-      field.onChange(value);
-      props.onChange?.(value);
-    },
-    onBlur: () => afterPress(field.onBlur),
+    onChange: useCallback(
+      (value) => {
+        onChange(value);
+        latest.current.onChange?.(value);
+      },
+      [onChange],
+    ),
+    onBlur: useCallback(() => afterPress(onBlur), [onBlur]),
     ref: field.ref,
   };
 }
@@ -72,10 +79,13 @@ export function TextField<Values extends FieldValues>(
   );
 }
 
+// A form tells every field of each step of a save; only the rows that changed are drawn again.
+const SteadyNumberRow = memo(NumberRow);
+
 export function NumberField<Values extends FieldValues>(
   props: Bound<Values, NumberRowProps, TypedNumber>,
 ) {
-  return <NumberRow {...props} {...useField<Values, TypedNumber>(props, null)} />;
+  return <SteadyNumberRow {...props} {...useField<Values, TypedNumber>(props, null)} />;
 }
 
 export function SelectField<Values extends FieldValues, Value extends string>(

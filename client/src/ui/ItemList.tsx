@@ -7,9 +7,10 @@ export function ItemList<Item>(props: FlatListProps<Item> & { ref?: Ref<FlatList
   const { bottom } = useSafeAreaInsets();
   return (
     <FlatList
-      initialNumToRender={14}
-      maxToRenderPerBatch={6}
-      windowSize={7}
+      initialNumToRender={10}
+      maxToRenderPerBatch={4}
+      updateCellsBatchingPeriod={20}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
       {...props}

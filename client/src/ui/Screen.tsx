@@ -42,7 +42,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const desk = useIsDesk();
   const sheet = kind === "sheet";
-  const first = use(ListPaneContext) || kind === "root" || (kind === "tool" && desk);
+  const first = use(ListPaneContext) !== null || kind === "root" || (kind === "tool" && desk);
   // An iOS sheet already starts below the status bar.
   const paddingTop = sheet && Platform.OS === "ios" ? 0 : insets.top;
   return (

@@ -1,10 +1,14 @@
-import { Stack } from "expo-router";
-import type { ReactNode } from "react";
+import { Stack, usePathname } from "expo-router";
+import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { EmptyState } from "./EmptyState";
 import { ListPaneContext, useIsDesk } from "./layout";
 import { stackOptions } from "./navigation";
 import { themed } from "./theme";
+
+function ListPane({ children }: PropsWithChildren) {
+  return <ListPaneContext value={usePathname()}>{children}</ListPaneContext>;
+}
 
 /** A feature's `_layout`: at a desk its list stays beside whichever of its screens is open. */
 export function SplitStack({ list }: { list: ReactNode }) {
@@ -13,7 +17,7 @@ export function SplitStack({ list }: { list: ReactNode }) {
     <View style={styles.split}>
       {useIsDesk() && (
         <View style={styles.list}>
-          <ListPaneContext value>{list}</ListPaneContext>
+          <ListPane>{list}</ListPane>
         </View>
       )}
       <View style={styles.detail}>

@@ -1,4 +1,11 @@
-import { createContext, useRef, type PropsWithChildren, type ReactNode, type Ref } from "react";
+import {
+  createContext,
+  useDeferredValue,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+} from "react";
 import { Keyboard, StyleSheet, useWindowDimensions, View, type ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyboardScroll } from "@/platform/keyboard";
@@ -12,8 +19,8 @@ export function useIsDesk(): boolean {
   return useWindowDimensions().width >= DESK_WIDTH;
 }
 
-/** True inside the list pane that stands beside a detail. */
-export const ListPaneContext = createContext(false);
+/** Inside the list pane that stands beside a detail, the path of that detail. */
+export const ListPaneContext = createContext<string | null>(null);
 
 /** The scrolling part of a screen: sections in one readable column, clear of the keyboard. */
 export function ScrollBody({
@@ -33,6 +40,11 @@ export function ScrollBody({
       {children}
     </KeyboardScroll>
   );
+}
+
+/** The part of a long screen that starts out of sight. It is drawn just after the top has shown. */
+export function BelowTheFold({ children }: PropsWithChildren) {
+  return useDeferredValue(true, false) ? children : null;
 }
 
 interface CalculatorProps {
@@ -67,7 +79,7 @@ export function InputsAndResult({ result, summary, children }: PropsWithChildren
           >
             {children}
           </View>
-          {!desk && result}
+          {!desk && <BelowTheFold>{result}</BelowTheFold>}
         </ScrollBody>
       </View>
       {desk && (

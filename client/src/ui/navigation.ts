@@ -1,4 +1,4 @@
-import { router, useFocusEffect, usePathname, type Href } from "expo-router";
+import { router, useFocusEffect, type Href } from "expo-router";
 import { use, useCallback } from "react";
 import { holdBrowserBack } from "@/platform/browserBack";
 import { ListPaneContext } from "./layout";
@@ -9,11 +9,14 @@ export function goBack(fallback: Href = "/"): void {
   else router.replace(fallback);
 }
 
+/** What is open beside a list at a desk. A phone's list lies hidden then, and is left alone. */
+export function useIdBeside(): string | undefined {
+  return use(ListPaneContext)?.split("/")[2];
+}
+
 /** How a list opens a row: on top of itself on a phone, in place of the last detail at a desk. */
 export function useOpenFromList(): (href: Href) => void {
-  const beside = use(ListPaneContext);
-  const showingDetail = usePathname().lastIndexOf("/") > 0;
-  return beside && showingDetail ? router.replace : router.push;
+  return useIdBeside() ? router.replace : router.push;
 }
 
 /** A route named `new` or `edit` is a form, and opens as a sheet. */

@@ -1,4 +1,3 @@
-import { usePathname } from "expo-router";
 import { useMemo } from "react";
 import { groupByPort } from "@/agents/grouping";
 import { showAgentsAt, useAgentFilter } from "@/agents/hooks/useAgentFilter";
@@ -9,7 +8,7 @@ import { Chip } from "@/ui/Chip";
 import { EmptyState } from "@/ui/EmptyState";
 import { ItemList } from "@/ui/ItemList";
 import { Toolbar } from "@/ui/layout";
-import { useOpenFromList } from "@/ui/navigation";
+import { useIdBeside, useOpenFromList } from "@/ui/navigation";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { themed } from "@/ui/theme";
@@ -18,7 +17,7 @@ import { AgentRow } from "./AgentRow";
 export function AgentList() {
   const styles = useStyles();
   const open = useOpenFromList();
-  const path = usePathname();
+  const openId = useIdBeside();
   const agents = useRecords("agents");
   const { find } = useDirectory();
   const port = usePort(useAgentFilter());
@@ -62,7 +61,7 @@ export function AgentList() {
         }
         renderItem={({ item }) =>
           "agent" in item ? (
-            <AgentRow agent={item.agent} selected={path === `/agents/${item.key}`} />
+            <AgentRow agent={item.agent} selected={item.key === openId} />
           ) : (
             <Text role="heading" aria-level={2} variant="label" style={styles.heading}>
               {item.heading}

@@ -5,6 +5,7 @@ import { ConsumptionFields, VesselAndSpeeds } from "@/fleet/calculations/vesselF
 import { inWords } from "@/fleet/describe";
 import { saveRecords, useRecords } from "@/sync/hooks/useRecords";
 import { attempt } from "@/ui/dialog";
+import { BelowTheFold } from "@/ui/layout";
 import { EstimateActions } from "./EstimateActions";
 import { EstimateResult } from "./EstimateResult";
 import { MoneyFields } from "./MoneyFields";
@@ -17,8 +18,10 @@ const Inputs = memo(function Inputs() {
     <>
       <VesselAndSpeeds />
       <VoyageFields />
-      <MoneyFields />
-      <ConsumptionFields />
+      <BelowTheFold>
+        <MoneyFields />
+        <ConsumptionFields />
+      </BelowTheFold>
     </>
   );
 });

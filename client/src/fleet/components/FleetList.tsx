@@ -1,6 +1,5 @@
 import { type FleetOrder, listVessels } from "@maritime/domain/fleet/listing";
 import type { Vessel } from "@maritime/domain/fleet/vessel";
-import { usePathname } from "expo-router";
 import { useCallback, useMemo, useState } from "react";
 import { ExportFleetButton } from "@/fleet/import/ExportFleetButton";
 import { useRecords } from "@/sync/hooks/useRecords";
@@ -10,7 +9,7 @@ import { EmptyState } from "@/ui/EmptyState";
 import { counted } from "@/ui/format";
 import { ItemList } from "@/ui/ItemList";
 import { Toolbar } from "@/ui/layout";
-import { useOpenFromList } from "@/ui/navigation";
+import { useIdBeside, useOpenFromList } from "@/ui/navigation";
 import { OptionSheet } from "@/ui/OptionSheet";
 import { Screen } from "@/ui/Screen";
 import { SearchBox } from "@/ui/SearchBox";
@@ -31,7 +30,7 @@ const ORDERS = Object.entries(ORDER_LABELS).map(([value, label]) => ({
 export function FleetList() {
   const vessels = useRecords("vessels");
   const open = useOpenFromList();
-  const openId = usePathname().split("/")[2];
+  const openId = useIdBeside();
   const [query, setQuery] = useState("");
   const [order, setOrder] = useState<FleetOrder>("name");
   const [sorting, setSorting] = useState(false);

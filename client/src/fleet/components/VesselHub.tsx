@@ -12,7 +12,7 @@ import { useVesselUses } from "@/fleet/hooks/useVesselUses";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { plain } from "@/ui/format";
-import { ScrollBody } from "@/ui/layout";
+import { BelowTheFold, ScrollBody } from "@/ui/layout";
 import { goBack } from "@/ui/navigation";
 import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
@@ -66,21 +66,23 @@ export function VesselHub({ id }: { id: string }) {
           </Notice>
         )}
         <FigureTiles title="Size and capacity" vessel={vessel} names={SIZE_FIGURES} />
-        <FigureTiles title="Speed and consumption" vessel={vessel} names={PERFORMANCE_FIGURES} />
-        <VesselWork vesselId={id} uses={uses} />
-        {inService && (
-          <Section bare>
-            <Button
-              label="Duplicate as sister ship"
-              onPress={() => router.push(`/fleet/new?sisterOf=${id}`)}
-            />
-            <Button
-              kind="danger"
-              label="Delete vessel"
-              onPress={async () => (await deleteVessel(vessel, uses)) && goBack("/fleet")}
-            />
-          </Section>
-        )}
+        <BelowTheFold>
+          <FigureTiles title="Speed and consumption" vessel={vessel} names={PERFORMANCE_FIGURES} />
+          <VesselWork vesselId={id} uses={uses} />
+          {inService && (
+            <Section bare>
+              <Button
+                label="Duplicate as sister ship"
+                onPress={() => router.push(`/fleet/new?sisterOf=${id}`)}
+              />
+              <Button
+                kind="danger"
+                label="Delete vessel"
+                onPress={async () => (await deleteVessel(vessel, uses)) && goBack("/fleet")}
+              />
+            </Section>
+          )}
+        </BelowTheFold>
       </ScrollBody>
     </Screen>
   );

@@ -10,7 +10,7 @@ import { useLiveLaytime } from "@/laytime/hooks/useLiveLaytime";
 import { withFleetName } from "@/laytime/vesselName";
 import { Button } from "@/ui/Button";
 import { inform } from "@/ui/dialog";
-import { InputsAndResult } from "@/ui/layout";
+import { BelowTheFold, InputsAndResult } from "@/ui/layout";
 import { Notice } from "@/ui/Notice";
 import { Section } from "@/ui/Section";
 import { CallList } from "./CallList";
@@ -82,7 +82,9 @@ export function DraftLaytime({ editor, onFinalise, deleteButton }: Props) {
         }
       >
         <TermsFields />
-        <CallList live={live} />
+        <BelowTheFold>
+          <CallList live={live} />
+        </BelowTheFold>
       </InputsAndResult>
     </FormScreen>
   );

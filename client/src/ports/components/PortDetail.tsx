@@ -12,7 +12,7 @@ import { dateOf, whereabouts } from "@/ports/labels";
 import { useSyncStatus } from "@/sync/hooks/useSyncStatus";
 import { Button } from "@/ui/Button";
 import { EmptyState, Loading } from "@/ui/EmptyState";
-import { ScrollBody } from "@/ui/layout";
+import { BelowTheFold, ScrollBody } from "@/ui/layout";
 import { Notice } from "@/ui/Notice";
 import { ValueRow } from "@/ui/Row";
 import { Screen } from "@/ui/Screen";
@@ -65,13 +65,15 @@ function Details({ port }: { port: Port }) {
         </Section>
         <WeatherPanel portId={id} />
         <CongestionPanel portId={id} />
-        <PortFactsPanel port={port} today={today} />
-        <Section title="Location" footer={`${positionSource(port)} Not for navigation.`}>
-          <ValueRow label="Position" value={formatPosition(port)} />
-          <ValueRow label="Time zone" value={port.tz.replace(/_/g, " ")} />
-          <ValueRow label="Region" value={REGION_LABELS[port.region]} />
-          {aliases.length > 0 && <ValueRow label="Also found as" value={aliases.join(", ")} />}
-        </Section>
+        <BelowTheFold>
+          <PortFactsPanel port={port} today={today} />
+          <Section title="Location" footer={`${positionSource(port)} Not for navigation.`}>
+            <ValueRow label="Position" value={formatPosition(port)} />
+            <ValueRow label="Time zone" value={port.tz.replace(/_/g, " ")} />
+            <ValueRow label="Region" value={REGION_LABELS[port.region]} />
+            {aliases.length > 0 && <ValueRow label="Also found as" value={aliases.join(", ")} />}
+          </Section>
+        </BelowTheFold>
       </ScrollBody>
     </Screen>
   );

@@ -1,4 +1,3 @@
-import { usePathname } from "expo-router";
 import { useEffect } from "react";
 import {
   clearPortFilters,
@@ -13,7 +12,7 @@ import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { counted } from "@/ui/format";
 import { ItemList } from "@/ui/ItemList";
-import { useOpenFromList } from "@/ui/navigation";
+import { useIdBeside, useOpenFromList } from "@/ui/navigation";
 import { Screen } from "@/ui/Screen";
 import { useNow } from "@/ui/time";
 import { CompareBar } from "./CompareBar";
@@ -22,7 +21,7 @@ import { PortRow } from "./PortRow";
 
 export function PortList() {
   const open = useOpenFromList();
-  const path = usePathname();
+  const openId = useIdBeside();
   const today = dateOf(useNow());
   const ports = useListedPorts(today);
   const { query, country, eca, ticked } = usePortList();
@@ -49,7 +48,7 @@ export function PortList() {
         // A new search starts from the top.
         key={`${query} ${country} ${eca}`}
         data={ports}
-        initialNumToRender={10}
+        initialNumToRender={8}
         keyExtractor={({ id }) => id}
         ListEmptyComponent={
           <EmptyState message="No port matches. Try fewer letters, or its UN/LOCODE.">
@@ -61,8 +60,9 @@ export function PortList() {
             port={item}
             congestion={congestionOf(item.id)?.level}
             today={today}
-            selected={path === `/ports/${item.id}`}
+            selected={item.id === openId}
             ticked={ticked.includes(item.id)}
+            onOpen={open}
             full={ticked.length >= MOST_COMPARED}
           />
         )}

@@ -1,12 +1,12 @@
 import { zoneAt } from "@maritime/domain/eca/zones";
 import type { CongestionLevel } from "@maritime/domain/ports/congestion";
 import type { Port } from "@maritime/domain/ports/port";
+import type { Href } from "expo-router";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { toggleTick } from "@/ports/hooks/usePortList";
 import { whereabouts } from "@/ports/labels";
 import { Icon } from "@/ui/Icon";
-import { useOpenFromList } from "@/ui/navigation";
 import { Row } from "@/ui/Row";
 import { Touch } from "@/ui/Touch";
 import { LikeButton } from "./LikeButton";
@@ -20,6 +20,7 @@ interface Props {
   ticked: boolean;
   /** As many ports are ticked as can be compared. */
   full: boolean;
+  onOpen: (href: Href) => void;
 }
 
 export const PortRow = memo(function PortRow({
@@ -29,14 +30,14 @@ export const PortRow = memo(function PortRow({
   selected,
   ticked,
   full,
+  onOpen,
 }: Props) {
-  const open = useOpenFromList();
   return (
     <Row
       title={port.name}
       subtitle={whereabouts(port) + (zoneAt(port, today) ? " · ECA" : "")}
       selected={selected}
-      onPress={() => open(`/ports/${port.id}`)}
+      onPress={() => onOpen(`/ports/${port.id}`)}
       leading={
         <Touch
           role="checkbox"

@@ -1,4 +1,4 @@
-import { router, usePathname } from "expo-router";
+import { router } from "expo-router";
 import { useMemo, useRef } from "react";
 import { type FlatList, StyleSheet, View } from "react-native";
 import { useBoard } from "@/requests/hooks/useBoard";
@@ -15,7 +15,7 @@ import { Button } from "@/ui/Button";
 import { EmptyState, Loading } from "@/ui/EmptyState";
 import { plain } from "@/ui/format";
 import { ItemList } from "@/ui/ItemList";
-import { useOpenFromList } from "@/ui/navigation";
+import { useIdBeside, useOpenFromList } from "@/ui/navigation";
 import { Text } from "@/ui/Text";
 import { RequestCard } from "./RequestCard";
 
@@ -93,7 +93,7 @@ export function BoardList() {
   const { rows, waiting, setAtTop } = useHeldList(latest, requests);
   const list = useRef<FlatList<ShownRequest>>(null);
   const open = useOpenFromList();
-  const selectedId = usePathname().split("/")[2];
+  const selectedId = useIdBeside();
 
   function showNew(): void {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -119,6 +119,7 @@ export function BoardList() {
         )}
         onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y <= TOP_SLACK)}
         scrollEventThrottle={32}
+        initialNumToRender={6}
         maxToRenderPerBatch={3}
         onEndReached={pages.loadMore}
         ListEmptyComponent={<NoCards state={pages.state} />}

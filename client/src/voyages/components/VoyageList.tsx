@@ -1,12 +1,11 @@
 import { VOYAGE_TABS, voyagesWith } from "@maritime/domain/voyages/listing";
-import { usePathname } from "expo-router";
 import { useState } from "react";
 import { useRecords } from "@/sync/hooks/useRecords";
 import { Button, IconButton } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { ItemList } from "@/ui/ItemList";
 import { Toolbar } from "@/ui/layout";
-import { useOpenFromList } from "@/ui/navigation";
+import { useIdBeside, useOpenFromList } from "@/ui/navigation";
 import { Screen } from "@/ui/Screen";
 import { Segmented } from "@/ui/Segmented";
 import { VoyageRow } from "./VoyageRow";
@@ -20,7 +19,7 @@ export function VoyageList() {
   const [tab, setTab] = useState<keyof typeof VOYAGE_TABS>("active");
   const voyages = voyagesWith(VOYAGE_TABS[tab], useRecords("voyages"));
   const open = useOpenFromList();
-  const openId = usePathname().split("/")[2];
+  const openId = useIdBeside();
   const add = () => open("/voyages/new");
   return (
     <Screen
