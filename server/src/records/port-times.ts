@@ -1,3 +1,4 @@
+import { MAX_CALLS, MAX_EVENTS } from "@maritime/domain/laytime/terms";
 import { isContent } from "@maritime/domain/records/content";
 import type { Content } from "@maritime/domain/records/wire";
 import { MS_PER_MINUTE } from "@maritime/domain/time/wallClock";
@@ -29,9 +30,11 @@ function portTimeAt(instant: number, zone: unknown, field: string): string {
   return wallClock;
 }
 
-function entriesOf(list: unknown): [number, Content][] {
-  const entries = Array.isArray(list) ? [...list.entries()] : [];
-  return entries.filter(([, item]) => isContent(item));
+/** Cuts a list to one item past its limit, which the schema refuses just the same, and far sooner. */
+function entriesUpTo(limit: number, list: unknown): [number, Content][] {
+  if (!Array.isArray(list)) return [];
+  list.splice(limit + 1);
+  return [...list.entries()].filter(([, item]) => isContent(item));
 }
 
 /**
@@ -40,7 +43,8 @@ function entriesOf(list: unknown): [number, Content][] {
  */
 export async function readInstantsAsPortTime(db: Database, laytime: Content): Promise<void> {
   const directory = await readDirectory(db);
-  for (const [position, call] of entriesOf(laytime.ports)) {
+  let eventsLeft = MAX_EVENTS;
+  for (const [position, call] of entriesUpTo(MAX_CALLS, laytime.ports)) {
     // The schema does the same for a bundled port, but cannot know an imported one.
     const port = call.tz == null && typeof call.portId === "string" && directory.find(call.portId);
     if (port) Object.assign(call, { tz: port.tz, portName: call.portName || port.name });
@@ -52,7 +56,8 @@ export async function readInstantsAsPortTime(db: Database, laytime: Content): Pr
       }
     };
     convert(call, `ports.${position}`, ["norTendered", "commencement", "completed"]);
-    for (const [index, event] of entriesOf(call.events)) {
+    for (const [index, event] of entriesUpTo(eventsLeft, call.events)) {
+      eventsLeft--;
       convert(event, `ports.${position}.events.${index}`, ["from", "to"]);
     }
   }

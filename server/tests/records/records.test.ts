@@ -1,10 +1,9 @@
 import { COLLECTIONS } from "@maritime/domain/records/collections";
-import { sql } from "kysely";
 import { expect, it } from "vitest";
 import { deleteAccount } from "../../src/accounts/erase";
-import { MAX_RECORDS } from "../../src/records/rules";
 import { commitWrites } from "../../src/records/write";
 import { describeOnBothDatabases } from "../support/databases";
+import { fillToTheLimit } from "../support/members";
 
 const vessel = { name: "Aurora", ladenKts: 14, ballastKts: 15 };
 const agent = { name: "Harbour Services", portId: "NLRTM" };
@@ -72,6 +71,25 @@ describeOnBothDatabases("private records", (server) => {
         body: { field: "ports.0.completed", message: expect.stringContaining(reason) },
       });
     }
+  });
+
+  it("keeps 2,000 laytime events whole, and refuses more however they are spread", async () => {
+    const ann = await server.member();
+    const rain = { type: "rain", from: "2026-06-05T08:00Z", to: "2026-06-05T09:00Z" };
+    const save = (...counts: number[]) =>
+      ann.put("/api/laytime/l1", {
+        rule: "SHEX",
+        ports: counts.map((count) => ({
+          kind: "load",
+          tz: "UTC",
+          events: Array(count).fill(rain),
+        })),
+      });
+    for (const counts of [[2001], [2000, 1], [1500, 1500, 1500], [0, 5000, 0]]) {
+      expect((await save(...counts)).body.code).toBe("TOO_MANY_EVENTS");
+    }
+    const { ports } = (await save(1999, 1)).body;
+    expect([ports[0].events.length, ports[1].events.length]).toEqual([1999, 1]);
   });
 
   it("shows a voyage without its link once the estimate is deleted", async () => {
@@ -158,12 +176,7 @@ describeOnBothDatabases("private records", (server) => {
   it("holds 50,000 records of a member, and still takes edits and deletions", async () => {
     const ann = await server.member();
     const { body: first } = await ann.put("/api/agents/first", agent);
-    await sql`
-      with recursive n(i) as (select 2 union all select i + 1 from n where i < ${sql.lit(MAX_RECORDS)})
-      insert into records ("ownerId", collection, id, counter, version, size, value)
-      select ${ann.id}, 'agents', 'a' || i, i, i || '-a', 2, '{}' from n`.execute(server.db);
-    const counters = server.db.updateTable("recordCounters").set({ counter: MAX_RECORDS });
-    await counters.where("ownerId", "=", ann.id).execute();
+    await fillToTheLimit(server.db, ann.id);
 
     expect((await ann.put("/api/vessels/v1", vessel)).body).toMatchObject({
       code: "TOO_MANY_RECORDS",

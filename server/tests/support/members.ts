@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
 import type { ProfileInput } from "@maritime/domain/accounts/profile";
+import { sql } from "kysely";
 import type { Database } from "../../src/database/tables";
+import { MAX_RECORDS } from "../../src/records/rules";
 
 const FAR_FUTURE = "9999-01-01T00:00:00.000Z";
 
@@ -34,4 +36,14 @@ export async function insertMember(
       .execute();
   });
   return { memberId: id, signInId: id };
+}
+
+/** Gives a member who has saved one record as many more as an account holds. */
+export async function fillToTheLimit(db: Database, ownerId: string): Promise<void> {
+  await sql`
+    with recursive n(i) as (select 2 union all select i + 1 from n where i < ${sql.lit(MAX_RECORDS)})
+    insert into records ("ownerId", collection, id, counter, version, size, value)
+    select ${ownerId}, 'agents', 'a' || i, i, i || '-a', 2, '{}' from n`.execute(db);
+  const counters = db.updateTable("recordCounters").set({ counter: MAX_RECORDS });
+  await counters.where("ownerId", "=", ownerId).execute();
 }
