@@ -107,6 +107,13 @@ test("The sign-in redirect opens the app from cold, unasked for: it offers Retry
   expect(exchanges).toBe(0);
 });
 
+test("a phone with no browser is told so", async () => {
+  browser.mockRejectedValue(new Error("No matching browser activity found"));
+  launch();
+  await press("Sign in");
+  await screen.findByText(/has a web browser/);
+});
+
 test("a phone can be pointed at another server", async () => {
   launch();
   await press(/Server/);

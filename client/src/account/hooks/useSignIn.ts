@@ -74,8 +74,13 @@ export function startSignIn(returnTo: string): Promise<void> {
     await secrets.set(PENDING_KEY, JSON.stringify(pending));
 
     const authorizationEndpoint = serverUrl + AUTHORIZE_PATH;
-    const redirect = await signInPage.open(request, { authorizationEndpoint });
-    if (redirect) await takeRedirect(redirect);
+    try {
+      const redirect = await signInPage.open(request, { authorizationEndpoint });
+      if (redirect) await takeRedirect(redirect);
+    } catch {
+      // A managed phone may have no browser, which is no fault of the server or the link.
+      return "The sign-in page did not open. Check that this device has a web browser.";
+    }
   });
 }
 
