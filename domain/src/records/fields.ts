@@ -84,10 +84,16 @@ export function requiredText(max: number, message: string): z.ZodString {
   });
 }
 
+const id = (whenMissing: string) =>
+  z
+    .string({ error: whenMissing })
+    .regex(/^[A-Za-z0-9][A-Za-z0-9_-]{0,63}$/, "This is not a valid id.");
+
 /** An id made by the client: a UUID, or a port's code. Safe in a path and in a storage key. */
-export const recordId = z
-  .string({ error: "Choose one." })
-  .regex(/^[A-Za-z0-9][A-Za-z0-9_-]{0,63}$/, "This is not a valid id.");
+export const recordId = id("Choose one.");
+
+/** The id of something that is posted, which has no address to take one from. */
+export const postedId = id("Give it an id of your own making, such as a UUID.");
 
 /** A browser's date field reads a year typed as "26" as the year 26. */
 export const plainDate = z.iso

@@ -1,5 +1,14 @@
 import * as z from "zod";
-import { amount, blankable, currency, plainDate, recordId, refuse, text } from "../records/fields";
+import {
+  amount,
+  blankable,
+  currency,
+  plainDate,
+  postedId,
+  recordId,
+  refuse,
+  text,
+} from "../records/fields";
 
 export const MAX_MESSAGE = 1000;
 export const PART_CONDITIONS = ["genuine", "oem", "equivalent", "reconditioned"] as const;
@@ -16,7 +25,7 @@ export const quoteSchema = z.object({
 export type Quote = z.output<typeof quoteSchema>;
 
 const messageFields = z.object({
-  id: recordId,
+  id: postedId,
   requestId: recordId,
   /** Names the thread when the request's author writes. A responder has only their own. */
   responderId: blankable(recordId),

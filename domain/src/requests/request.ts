@@ -4,6 +4,7 @@ import {
   amount,
   blankable,
   plainDate,
+  postedId,
   recordId,
   refuse,
   requiredText,
@@ -28,7 +29,7 @@ export type RequestStatus = (typeof REQUEST_STATUSES)[number];
  * everyone would receive them unchecked; an edit leaves the fields that it does not name as they are.
  */
 const requestFields = z.object({
-  id: recordId,
+  id: postedId,
   type: z.enum(REQUEST_TYPES, { error: "Choose spare part or service." }),
   title: requiredText(MAX_TITLE, "Say what you need."),
   description: text(MAX_DESCRIPTION).default(""),

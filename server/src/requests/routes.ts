@@ -6,6 +6,7 @@ import type { BoardRequest } from "@maritime/domain/requests/wire";
 import type { FastifyReply } from "fastify";
 import * as z from "zod";
 import type { Context, Feature } from "../context";
+import { messageAnswer, requestAnswer } from "../http/answers";
 import type { Api } from "../http/api";
 import { validate } from "../http/refused";
 import { baseVersionOf } from "../records/versions";
@@ -29,20 +30,26 @@ function requestRoutes(api: Api, context: Context) {
 
   api.get(
     "/requests",
-    { schema: { summary: "Search the board, a page at a time", querystring: pageQuerySchema } },
+    {
+      schema: {
+        summary: "Search the board, a page at a time",
+        querystring: pageQuerySchema,
+        answer: z.array(requestAnswer),
+      },
+    },
     ({ memberId, query }) => listRequests(db, memberId, query),
   );
 
   api.post(
     "/requests",
-    { schema: { summary: "Post a request", body: requestSchema } },
+    { schema: { summary: "Post a request", body: requestSchema, answer: requestAnswer } },
     async ({ memberId, body }, reply) =>
       answerWith(reply, await postRequest(context, memberId, body)),
   );
 
   api.get(
     "/requests/:id",
-    { schema: { summary: "Read a request", params } },
+    { schema: { summary: "Read a request", params, answer: requestAnswer } },
     async ({ memberId, params }, reply) => {
       const stored = await visibleRequestRow(db, params.id, memberId);
       const [row] = await viewRequests(db, [stored], memberId);
@@ -52,7 +59,15 @@ function requestRoutes(api: Api, context: Context) {
 
   api.put(
     "/requests/:id",
-    { schema: { summary: "Edit my request or its status", params, body: requestEditSchema } },
+    {
+      schema: {
+        summary: "Edit my request or its status",
+        params,
+        body: requestEditSchema,
+        takesVersion: true,
+        answer: requestAnswer,
+      },
+    },
     async (request, reply) => {
       const edit = { ...request.body, id: request.params.id };
       const base = baseVersionOf(request);
@@ -80,6 +95,7 @@ function threadRoutes(api: Api, context: Context) {
         summary: "Read the messages of my threads on a request",
         params,
         querystring: z.object({ responderId: recordId.optional() }),
+        answer: z.array(messageAnswer),
       },
     },
     ({ memberId, params, query }) =>
@@ -88,7 +104,14 @@ function threadRoutes(api: Api, context: Context) {
 
   api.post(
     "/requests/:id/messages",
-    { schema: { summary: "Send a message, a quote or a choice", params, body: messageBodySchema } },
+    {
+      schema: {
+        summary: "Send a message, a quote or a choice",
+        params,
+        body: messageBodySchema,
+        answer: messageAnswer,
+      },
+    },
     async ({ memberId, params, body }, reply) => {
       const post = validate(messageSchema, { ...body, requestId: params.id });
       const { row, created } = await sendMessage(context, memberId, post);

@@ -16,6 +16,11 @@ describeOnBothDatabases("requests", (server) => {
     ]);
   });
 
+  test("a post with no id is told to make one", async () => {
+    const { body } = await (await server.member()).post("/api/requests", pump({ id: undefined }));
+    expect(body).toMatchObject({ field: "id", message: expect.stringContaining("UUID") });
+  });
+
   test("another member can neither take its id nor edit it, and gets no row", async () => {
     const request = await post(await server.member(), { vesselName: "Hidden Ship" });
     const other = await server.member();
