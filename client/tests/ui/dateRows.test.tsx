@@ -1,4 +1,4 @@
-import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { DateTimeRow } from "@/ui/inputs/dateRows";
@@ -9,7 +9,9 @@ function pick(control: RegExp, opensAt: string, picked: string) {
   const open = jest.spyOn(DateTimePickerAndroid, "open").mockImplementation(() => undefined);
   fireEvent.press(screen.getByRole("button", { name: control }));
   const android = Platform.OS === "android";
-  const picker = android ? open.mock.lastCall![0] : screen.UNSAFE_getByType(DateTimePicker).props;
+  const picker = android
+    ? open.mock.lastCall![0]
+    : screen.UNSAFE_getAllByProps({ timeZoneName: "UTC" })[0]!.props;
   expect(picker).toMatchObject({ timeZoneName: "UTC", value: new Date(opensAt) });
   act(() => picker.onValueChange({}, new Date(picked)));
   if (!android) fireEvent.press(screen.getByText(/done/i));
