@@ -1,6 +1,11 @@
 import type * as z from "zod";
 import { calculateLaytime } from "./calculate";
-import { laytimeEventSchema, laytimeFieldsSchema, type Laytime, type LaytimeEvent } from "./laytime";
+import {
+  laytimeEventSchema,
+  laytimeFieldsSchema,
+  type Laytime,
+  type LaytimeEvent,
+} from "./laytime";
 import type { LaytimeResult } from "./result";
 import type { Fault } from "./timeline";
 
@@ -42,12 +47,20 @@ export function followTyping(): (typed: TypedLaytime) => LiveLaytime {
     const unreadable: Fault[] = [];
     const report = (error: z.ZodError | undefined, ...within: Fault["path"]) => {
       for (const { path, message } of error?.issues ?? []) {
-        unreadable.push({ path: [...within, ...(path as Fault["path"])], code: "INVALID", message });
+        unreadable.push({
+          path: [...within, ...(path as Fault["path"])],
+          code: "INVALID",
+          message,
+        });
       }
     };
 
     const ports = typed.ports.map((call) => ({ ...call, events: [] }));
-    const { data: laytime, error } = laytimeFieldsSchema.safeParse({ ...typed, ports, result: null });
+    const { data: laytime, error } = laytimeFieldsSchema.safeParse({
+      ...typed,
+      ports,
+      result: null,
+    });
     report(error);
 
     lastRead = typed.ports.map((call, position) =>

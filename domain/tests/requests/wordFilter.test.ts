@@ -15,12 +15,19 @@ describe("the word filter", () => {
     expect(objectionTo({ description })).toBeNull();
   });
 
-  it.each(["fuck", "FUCKING", "fuuuck", "bullshit", "asshole", "bitches", "cunt", "b!tch", "whore"])(
-    "stops %s, and names the word and the field",
-    (word) => {
-      const objection = objectionTo({ title: "Pump", description: `This is ${word}.` });
-      expect(objection).toMatchObject({ code: "OBJECTIONABLE", field: "description" });
-      expect(objection?.message).toContain(word.toLowerCase());
-    },
-  );
+  it.each([
+    "fuck",
+    "FUCKING",
+    "fuuuck",
+    "bullshit",
+    "asshole",
+    "bitches",
+    "cunt",
+    "b!tch",
+    "whore",
+  ])("stops %s, and names the word and the field", (word) => {
+    const objection = objectionTo({ title: "Pump", description: `This is ${word}.` });
+    expect(objection).toMatchObject({ code: "OBJECTIONABLE", field: "description" });
+    expect(objection?.message).toContain(word.toLowerCase());
+  });
 });
