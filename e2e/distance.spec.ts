@@ -126,6 +126,17 @@ test("Use in estimate carries the miles and the vessel, one leg at a time", asyn
 
   await button(page, "Save").click();
   await expect(page).not.toHaveURL(/new/);
+  await fillIn(page, { "Port days": 9 });
+  await button(page, "From Distance: ballast leg").click();
+  await expect(button(page, /^From: Hamburg/)).toBeVisible();
+  await page.reload();
+  await choosePort(page, "From", "BEANR");
+  await choosePort(page, "To", "NLRTM");
+  await button(page, "Use in estimate").click();
+  await expect(shown(page, "Antwerp to Rotterdam")).toBeVisible();
+  await expect(field("Laden distance")).toHaveValue(nm.toLocaleString("en-GB"));
+  await expect(field("Port days")).toHaveValue("9");
+
   await page.goto("/estimates/new?vesselId=supramax");
   await expect(field("Name")).toHaveValue("Left unsaved");
 });

@@ -1,20 +1,24 @@
 import { CONDITIONS } from "@maritime/domain/bunkers/fuel";
 import { useLocalSearchParams } from "expo-router";
 import { DistanceScreen } from "@/distance/components/DistanceScreen";
-import { sendLegToEstimate } from "@/estimates/hooks/useLegHandover";
+import { type AskedBy, sendLegToEstimate } from "@/estimates/hooks/useLegHandover";
 
 export default function DistanceRoute() {
-  const { from, vesselId, leg } = useLocalSearchParams<{
-    from?: string;
-    vesselId?: string;
-    leg?: string;
-  }>();
+  const { from, vesselId, leg, ...askedBy } = useLocalSearchParams<
+    AskedBy & {
+      from?: string;
+      vesselId?: string;
+      leg?: string;
+    }
+  >();
   return (
     <DistanceScreen
       fromPortId={from}
       vesselId={vesselId}
       leg={CONDITIONS.find((condition) => condition === leg)}
-      onUseInEstimate={sendLegToEstimate}
+      onUseInEstimate={(measured, vesselId) =>
+        sendLegToEstimate({ leg: measured, vesselId }, askedBy)
+      }
     />
   );
 }

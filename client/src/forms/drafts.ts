@@ -21,6 +21,13 @@ function inTurn(step: () => Promise<unknown>): void {
   queue = queue.then(step).catch(() => undefined);
 }
 
+/** Resolves once every form that is opening now has been offered its draft. */
+export async function draftsOffered(): Promise<void> {
+  // A field's effects run before those of its form, which has yet to open its slot.
+  await Promise.resolve();
+  await queue;
+}
+
 /**
  * Where one open form keeps what has been typed, so that a reload or a killed app loses none of it.
  * The same form can be open in two tabs, so each has a slot of its own. It offers `take` the
