@@ -10,7 +10,10 @@ const QUALIFIERS: Record<string, string> = {
   ZA: "rsa",
 };
 
-/** Whether a lower-case word is a country's code, its short name or one of its states. */
-export function standsForCountry(word: string, countryCode: string): boolean {
-  return ` ${countryCode.toLowerCase()} ${QUALIFIERS[countryCode] ?? ""} `.includes(` ${word} `);
+/** The codes of the countries that a lower-case word may mean: as a code, a short name or a state. */
+export function countriesCalled(word: string): string[] {
+  const named = Object.keys(QUALIFIERS).filter((code) =>
+    QUALIFIERS[code]!.split(" ").includes(word),
+  );
+  return [...named, word.toUpperCase()];
 }

@@ -1,6 +1,6 @@
 import { foldName } from "./names";
 import type { PortPlace } from "./port";
-import { standsForCountry } from "./qualifiers";
+import { countriesCalled } from "./qualifiers";
 
 /** A port's words, joined so that each kind of match is one `includes`. */
 interface Entry<Place> {
@@ -80,13 +80,19 @@ export function indexPorts<Place extends PortPlace>(ports: readonly Place[]): Po
     return entryOf(port, countries.get(port.country)!);
   });
   entries.sort((a, b) => (a.name < b.name ? -1 : a.name > b.name ? 1 : 0));
+  const byCountry = new Map<string, Entry<Place>[]>();
+  for (const entry of entries) {
+    const { countryCode } = entry.port;
+    if (!byCountry.has(countryCode)) byCountry.set(countryCode, []);
+    byCountry.get(countryCode)!.push(entry);
+  }
   const all = entries.map((entry) => entry.port);
 
-  function matches(folded: string): Place[] {
+  function matches(folded: string, among: Entry<Place>[]): Place[] {
     const rankOf = ranker(folded);
     const ranked = Array.from({ length: RANKS }, (): Place[] => []);
-    for (let index = 0; index < entries.length; index++) {
-      const entry = entries[index]!;
+    for (let index = 0; index < among.length; index++) {
+      const entry = among[index]!;
       const rank = rankOf(entry);
       if (rank >= 0) ranked[rank]!.push(entry.port);
     }
@@ -96,10 +102,10 @@ export function indexPorts<Place extends PortPlace>(ports: readonly Place[]): Po
   function search(query: string): Place[] {
     const folded = foldName(query);
     if (folded === "") return query.trim() === "" ? all : [];
-    const found = matches(folded);
+    const found = matches(folded, entries);
     const [, name, qualifier] = (found.length === 0 && /^(.+) ([a-z]{2,4})$/.exec(folded)) || [];
     if (!name || !qualifier) return found;
-    return matches(name).filter(({ countryCode }) => standsForCountry(qualifier, countryCode));
+    return countriesCalled(qualifier).flatMap((code) => matches(name, byCountry.get(code) ?? []));
   }
 
   return { search };
