@@ -1,7 +1,7 @@
 import { defineConfig } from "@playwright/test";
 import { LAUNCH_OPTIONS } from "./e2e/support/programs";
 
-/** Each worker starts a real server of its own over client/dist: run `npm run build:web` first. */
+/** Each test starts the built server over the built web app: run `npm run build` first. */
 export default defineConfig({
   testDir: "e2e",
   timeout: 120_000,

@@ -199,9 +199,12 @@ test("deleting an estimate that a voyage links to confirms, then clears the link
   await expect(shown(page, "It is linked to “Voyage 12”")).toBeVisible();
   await button(page, "Delete").click();
   await expect(button(page, "New estimate")).toBeVisible();
+  // The list of voyages hides a dead link by itself, so only the stored change shows the app's work.
   await expect
-    .poll(async () => (await api.get("/api/voyages")).body)
-    .toMatchObject([{ id: "v1", estimateId: null }]);
+    .poll(async () => (await api.get("/api/changes")).body.changes)
+    .toContainEqual(
+      expect.objectContaining({ value: expect.objectContaining({ ...voyage, estimateId: null }) }),
+    );
 });
 
 test("an estimate stored with no copy of its vessel opens, and takes her figures", async ({

@@ -1,8 +1,10 @@
 import { spawnServer } from "../../server/tests/support/process";
 import { newInstall, runAdmin } from "../../server/tests/support/server";
 
+const BUILT_SERVER = [process.execPath, "server/dist/main.js"];
+
 /** A new, empty install of the real server, in its own process, serving client/dist. */
-export async function startSite(settings: Record<string, string> = {}, command?: string[]) {
+export async function startSite(settings: Record<string, string> = {}, command = BUILT_SERVER) {
   const { environment, remove } = await newInstall("SQLite", settings);
   let running = await spawnServer(environment, command);
   const stop = (signal?: NodeJS.Signals) => running.stop(signal);
