@@ -44,6 +44,25 @@ test("one vessel edited in two offline browsers is settled on screen, with neith
   await expect.poll(speeds).toEqual({ Aurora: 12.5, "Aurora (copy)": 13 });
   await office.page.goto("/fleet");
   await expect(button(office.page, /^Aurora/)).toHaveCount(2);
+
+  for (const [choice, onShip, inOffice, kept] of [
+    ["Keep mine", 10, 11, 10],
+    ["Take theirs", 9, 15, 15],
+  ] as const) {
+    await ship.goOffline();
+    await editAurora(ship.page, { "Laden speed": onShip });
+    const { body } = await api.get("/api/vessels/aurora");
+    const edit = { ...aurora, ladenKts: inOffice };
+    await api.put("/api/vessels/aurora", edit, { "if-match": body.version });
+    await ship.goOnline();
+    await button(ship.page, "1 needs attention").click();
+    await button(ship.page, `${choice}: Aurora`).click();
+    await button(ship.page, choice).click();
+    await expect(labelled(ship.page, "Changes waiting to send")).toContainText("0");
+    await expect.poll(speeds).toMatchObject({ Aurora: kept });
+    await ship.page.goto("/fleet/aurora/edit");
+    await expect(labelled(ship.page, "Laden speed")).toHaveValue(`${kept}`);
+  }
 });
 
 test("a refused record says why, and can be exported or discarded", async ({ device }) => {

@@ -1,1 +1,6 @@
-export { AttentionScreen as default } from "@/sync/attention/AttentionScreen";
+import { useBoard } from "@/requests/hooks/useBoard";
+import { AttentionScreen } from "@/sync/attention/AttentionScreen";
+
+export default function AttentionRoute() {
+  return <AttentionScreen requests={useBoard().requests} />;
+}

@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { differences } from "@/sync/attention/differences";
+import { differences, inWords } from "@/sync/attention/differences";
 import { copyOfMine } from "@/sync/attention/items";
 
 it("names only the typed fields that differ, as the forms label them", () => {
@@ -18,6 +18,17 @@ it("goes down into port calls and their events, present on one side or both", ()
     "Port call 1 · Event 1 · To",
     "Port call 1 · Event 2 · Type",
   ]);
+});
+
+it.each([
+  ["region", "northEurope", "North Europe"],
+  ["contactMethod", "email", "E-mail"],
+  ["portId", "SGSIN", "Singapore"],
+  ["neededBy", "2027-03-05", "Fri 5 Mar 2027"],
+  ["etd", "2027-03-05T18:00", "Fri 5 Mar 2027, 18:00"],
+  ["partNumber", "2027-13-45", "2027-13-45"],
+])("writes %s %s as %s", (field, stored, words) => {
+  expect(inWords(field, stored)).toBe(words);
 });
 
 it("keeps a copy's name within the limit", () => {

@@ -1,4 +1,5 @@
 import { isLive } from "@maritime/domain/records/content";
+import type { MessagePost } from "@maritime/domain/requests/message";
 import { type Href, router } from "expo-router";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -9,6 +10,7 @@ import type { Row as StoredRow } from "@/sync/engine/row";
 import { Button, Cluster } from "@/ui/Button";
 import { attempt, confirm } from "@/ui/dialog";
 import { EMBLEMS } from "@/ui/emblems";
+import { money } from "@/ui/format";
 import { Row } from "@/ui/Row";
 import { Hairline, Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
@@ -74,11 +76,23 @@ function reasonFor(row: StoredRow, { mine, theirs }: AttentionItem): string | un
   return "It was changed here and on another device.";
 }
 
+function titleOf({ quote, chosenQuoteId }: MessagePost): string {
+  if (quote) return `Your quote of ${money(quote.price, quote.currency)}`;
+  return chosenQuoteId ? "Your choice of a quote" : "Your message";
+}
+
+export interface BoardTitles {
+  /** The requests on this device by id, to say which one a message is about. */
+  requests: ReadonlyMap<string, { title: string }>;
+}
+
 /** One draft that the server did not take: why, and the ways to settle it. */
-export function AttentionCard({ row }: { row: StoredRow }) {
+export function AttentionCard({ row, requests }: { row: StoredRow } & BoardTitles) {
   const item = useMemo(() => describeItem(row), [row]);
   const [isBusy, setIsBusy] = useState(false);
-  const { title, noun, tool, mine, theirs } = item;
+  const { noun, tool, mine, theirs, message } = item;
+  const title = message ? titleOf(message) : item.title;
+  const subtitle = message ? requests.get(message.requestId)?.title : wordsOf(noun);
 
   async function settle({ label, loses, run }: Choice): Promise<void> {
     const question = { title: `${label}?`, message: loses, confirmLabel: label };
@@ -90,7 +104,12 @@ export function AttentionCard({ row }: { row: StoredRow }) {
 
   return (
     <Section>
-      <Row title={title} subtitle={wordsOf(noun)} emblem={tool && EMBLEMS[tool]} />
+      <Row title={title} subtitle={subtitle} emblem={tool && EMBLEMS[tool]} />
+      {message?.body ? (
+        <Text selectable tone="textSecondary" style={styles.reason}>
+          “{message.body}”
+        </Text>
+      ) : null}
       <Text style={styles.reason}>{reasonFor(row, item)}</Text>
       {mine && theirs?.value && <DifferenceTable mine={mine} theirs={theirs.value} />}
       <View style={styles.choices}>

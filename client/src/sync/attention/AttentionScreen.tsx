@@ -11,7 +11,7 @@ import { ScrollBody } from "@/ui/layout";
 import { Row, ValueRow } from "@/ui/Row";
 import { Screen } from "@/ui/Screen";
 import { Section } from "@/ui/Section";
-import { AttentionCard } from "./AttentionCard";
+import { AttentionCard, type BoardTitles } from "./AttentionCard";
 import { exportToFile, Leftovers } from "./Leftovers";
 
 const CARDS_AT_A_TIME = 20;
@@ -41,7 +41,7 @@ function ThisDevice() {
 }
 
 /** Every draft that the server did not take, oldest first. */
-export function AttentionScreen() {
+export function AttentionScreen({ requests }: BoardTitles) {
   const [rows, setRows] = useState(readProblemRows);
   const [shown, setShown] = useState(CARDS_AT_A_TIME);
   const { setAsideCount, earlierAccounts } = useSyncStatus();
@@ -56,7 +56,7 @@ export function AttentionScreen() {
       <ScrollBody>
         <Leftovers />
         {rows.slice(0, shown).map((row) => (
-          <AttentionCard key={nameOf(row)} row={row} />
+          <AttentionCard key={nameOf(row)} {...{ row, requests }} />
         ))}
         {rows.length > shown && (
           <Button

@@ -7,21 +7,21 @@ import { Button } from "@/ui/Button";
 import { plain } from "@/ui/format";
 import { Hairline } from "@/ui/Section";
 import { Text } from "@/ui/Text";
-import { type Difference, differences, wordsOf } from "./differences";
+import { type Difference, differences, inWords } from "./differences";
 
 const ROWS_AT_A_TIME = 12;
 const LINKS = { vesselId: "vessels", voyageId: "voyages", estimateId: "estimates" } as const;
-const CHOICES = /^(status|type|kind|mode|condition|region|contactMethod|.*Basis|.*Location)$/;
 
 function show(value: unknown, { field, unit }: Difference): string {
   if (value == null || value === "") return NO_VALUE;
-  if (Array.isArray(value)) return value.join(", ") || NO_VALUE;
+  if (Array.isArray(value))
+    return value.map((each) => inWords(field, String(each))).join(", ") || NO_VALUE;
   if (typeof value === "boolean" || field === "deletedAt") return value ? "Yes" : "No";
   if (typeof value === "number") return unit ? `${plain(value)} ${unit}` : plain(value);
   const text = String(value);
   if (field in LINKS)
     return readRecord(LINKS[field as keyof typeof LINKS], text)?.name ?? "Deleted";
-  return CHOICES.test(field) ? wordsOf(text) : text.replace(/^(\d{4}-\d\d-\d\d)T(?=\d)/, "$1 ");
+  return inWords(field, text);
 }
 
 /** The fields in which the two sides of a conflict differ, side by side. */

@@ -1,6 +1,10 @@
 import { VESSEL_FIGURES } from "@maritime/domain/fleet/figures";
+import { findCataloguePort } from "@maritime/domain/ports/catalogue";
+import { REGION_LABELS } from "@maritime/domain/ports/regions";
 import { isContent, isSameJson } from "@maritime/domain/records/content";
 import type { Content } from "@maritime/domain/records/wire";
+import { CONTACT_LABELS } from "@maritime/domain/requests/labels";
+import { formatDate, formatWallClock, tidyWallClock } from "@maritime/domain/time/wallClock";
 
 export interface Difference {
   path: string;
@@ -42,6 +46,10 @@ const FIELDS: Record<string, { label: string; unit?: string } | undefined> = {
   events: { label: "Event" },
   legs: { label: "Leg" },
   parcels: { label: "Parcel" },
+  contactMethod: { label: "Contact" },
+  contactValue: { label: "Phone or e-mail" },
+  serviceLocation: { label: "Ship will be" },
+  vesselPublished: { label: "Publish her name and IMO" },
 };
 
 /** Worked out from the other fields, so they would only repeat the difference. */
@@ -53,6 +61,20 @@ export function wordsOf(name: string): string {
     .toLowerCase()
     .replace(/\b(ifo|mgo|eca|nor|dwt|eta|etd|imo|impa)\b/g, (short) => short.toUpperCase());
   return words.charAt(0).toUpperCase() + words.slice(1);
+}
+
+const CHOICES = /^(status|type|kind|mode|condition|.*Basis|.*Location)$/;
+const CHOICE_LABELS: Record<string, Record<string, string> | undefined> = {
+  region: REGION_LABELS,
+  contactMethod: CONTACT_LABELS,
+};
+
+/** A stored choice, port or date as the screens write it. Other text stays as it is. */
+export function inWords(field: string, text: string): string {
+  if (field === "portId") return findCataloguePort(text)?.name ?? text;
+  if (tidyWallClock(text)) return formatWallClock(text);
+  if (tidyWallClock(`${text}T00:00`)) return formatDate(text);
+  return CHOICE_LABELS[field]?.[text] ?? (CHOICES.test(field) ? wordsOf(text) : text);
 }
 
 const holdsObjects = (value: unknown) => Array.isArray(value) && value.some(isContent);

@@ -1,5 +1,6 @@
 import { type Collection, COLLECTIONS } from "@maritime/domain/records/collections";
 import { CONFLICT, type Content } from "@maritime/domain/records/wire";
+import type { MessagePost } from "@maritime/domain/requests/message";
 import { postOf, type RequestPost } from "@maritime/domain/requests/request";
 import { type BoardKind, isBoardKind, type Row } from "@/sync/engine/row";
 import type { Tool } from "@/ui/emblems";
@@ -20,6 +21,8 @@ const TOOLS: Record<Collection | BoardKind, Tool> = {
 };
 
 const EDITED_IN_A_SHEET = new Set<Tool>(["fleet", "voyages", "requests"]);
+/** Refusals that leave no request to open, and so nowhere to edit. */
+const OFF_THE_BOARD = new Set<unknown>(["REQUEST_NOT_FOUND", "REQUEST_REMOVED"]);
 const MAX_NAME = 80;
 
 export interface AttentionItem {
@@ -29,6 +32,8 @@ export interface AttentionItem {
   /** Where the draft can be edited, if it can. */
   href: string | null;
   mine: Content | null;
+  /** The same, if it is a message: this may be the only place left to read it. */
+  message: MessagePost | null;
   /** The other side, if this is a conflict. */
   theirs: { version: string; value: Content | null } | null;
 }
@@ -55,12 +60,11 @@ export function describeItem({ kind, draft, server, problem }: Row): AttentionIt
   const theirs = isPost ? { ...server, value: postOf(server.value as RequestPost) } : server;
   return {
     noun,
-    title: String(
-      shown?.name || shown?.title || shown?.body || shown?.portId || `Untitled ${noun}`,
-    ),
+    title: String(shown?.name || shown?.title || shown?.portId || `Untitled ${noun}`),
     tool,
-    href: tool && mine ? editRoute(kind, tool, mine) : null,
+    href: tool && mine && !OFF_THE_BOARD.has(problem?.code) ? editRoute(kind, tool, mine) : null,
     mine,
+    message: kind === "messages" ? (mine as MessagePost | null) : null,
     theirs: problem?.code === CONFLICT ? theirs : null,
   };
 }
