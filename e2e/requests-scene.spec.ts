@@ -130,6 +130,7 @@ test("a fuel pump at Singapore: posted with no signal, three quotes, one chosen"
   await test.step("she chooses one, and the others learn only that it is filled", async () => {
     await button(page, "Compare 3 quotes").click();
     await button(page, "Choose the quote from Bravo").click();
+    await expect(shown(page, "Choose USD 4,250.00 from Bravo Marine?")).toBeVisible();
     await button(page, "Choose quote").click();
     await button(page, "Mark fulfilled").click();
     await expect(thread(winner!)).toContainText("I have chosen your quote");
@@ -148,5 +149,14 @@ test("a fuel pump at Singapore: posted with no signal, three quotes, one chosen"
     await expect(thread(page)).toContainText("Launch booked for 09:00.");
     await review(page, "thread-for-author");
     await review(winner!, "thread-for-supplier");
+  });
+
+  await test.step("a price raised afterwards does not pass for the chosen one", async () => {
+    await sendQuote(winner!, 9999, offers[1]!.delivers);
+    await button(page, /^Open the request/).click();
+    const row = button(page, /^Bravo, /);
+    await expect(row).toContainText(/9,999\.00Changed since USD 4,250\.00 was chosen$/);
+    await button(page, /^Singapore, SG/).click();
+    await expect(labelled(page, "Congestion")).toBeVisible();
   });
 });

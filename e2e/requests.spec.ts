@@ -98,6 +98,11 @@ test("offline, nothing is attempted, and what waits can be changed or withdrawn"
   await expect(thread(page)).toContainText("Not sent. This request was closed before your reply");
   await expect(thread(page)).toContainText("We have two");
   await review(page, "thread-refused");
+  await button(page, "1 needs attention").click();
+  await expect(shown(page, "“We have two”")).toBeVisible();
+  await expect(shown(page, "Liner")).toBeVisible();
+  await button(page, "Edit: Your message").click();
+  await expect(button(page, "Change")).toBeVisible();
   expect((await author.get("/api/requests?status=all")).body).toHaveLength(1);
 });
 
@@ -156,8 +161,16 @@ test("a request is closed, reopened and posted again, and its ship stays hidden"
   await expect(shown(reader, "Test Carrier")).toBeHidden();
 
   await card(page, "Hull cleaning").click();
+  await button(page, "Edit").click();
+  await fillIn(page, { Description: "Flat bottom only" });
+  await expect(page).toHaveURL(/\/edit$/);
+  await page.goto(page.url().replace("/edit", ""));
   await button(page, "Close request").click();
   await button(page, "Close").click();
+  await button(page, "Edit").click();
+  await expect(shown(page, "Your unsaved changes were kept.")).toBeVisible();
+  await button(page, "Save").click();
+  await expect(shown(reader, "Flat bottom only")).toBeVisible();
   await expect(shown(reader, "takes no new responses")).toBeVisible();
   await expect(button(reader, /^Call/)).toBeHidden();
 

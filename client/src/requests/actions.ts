@@ -1,12 +1,14 @@
 import type { Refusal } from "@maritime/domain/records/refusal";
-import { type MessagePost, messageSchema } from "@maritime/domain/requests/message";
+import { type MessagePost, messageSchema, type Quote } from "@maritime/domain/requests/message";
 import { CHOICE_MADE } from "@maritime/domain/requests/notices";
+import type { QuoteFlags } from "@maritime/domain/requests/quotes";
 import { postOf, type RequestPost, type RequestStatus } from "@maritime/domain/requests/request";
 import { router } from "expo-router";
 import { newId } from "@/platform/ids";
 import { explainFailure } from "@/session/refusals";
 import { queueWrite, withdrawWrite } from "@/sync/hooks/useOutbox";
 import { attempt, confirm } from "@/ui/dialog";
+import { money } from "@/ui/format";
 import { toast } from "@/ui/Toast";
 import { withBoard } from "@/requests/hooks/useBoard";
 import type { InboxThread } from "./inbox";
@@ -50,12 +52,17 @@ export async function endRequest(
 
 export async function chooseQuote(
   request: ShownRequest,
-  { responderId, otherName }: InboxThread,
-  chosenQuoteId: string,
+  { responderId, otherName, otherCompany }: InboxThread,
+  { id: chosenQuoteId, quote, late, expired }: { id: string; quote: Quote } & QuoteFlags,
 ): Promise<boolean> {
+  const notes = [
+    late && "It delivers late.",
+    expired && "It has expired.",
+    "Only this supplier is told. It is not an order: agree the terms in your thread.",
+  ];
   const agreed = await confirm({
-    title: `Choose the quote from ${otherName}?`,
-    message: "Only this supplier is told. It is not an order: agree the terms in your thread.",
+    title: `Choose ${money(quote.price, quote.currency)} from ${otherCompany ?? otherName}?`,
+    message: notes.filter(Boolean).join(" "),
     confirmLabel: "Choose quote",
   });
   const choice = { id: newId(), requestId: request.id, responderId, chosenQuoteId };

@@ -36,6 +36,7 @@ export function dayHeading(moment: string): string {
 /** A message in one line, for a list of threads. */
 export function previewOf({ kind, body, quote, senderId }: ShownMessage, memberId: string): string {
   if (kind === "removed") return REMOVED_MESSAGE;
-  const words = body || (quote ? "Sent a quote" : "");
-  return kind === "message" && senderId === memberId ? `You: ${words}` : words;
+  const isOwn = kind === "message" && senderId === memberId;
+  if (!body && quote) return isOwn ? "You sent a quote" : "Sent a quote";
+  return isOwn ? `You: ${body}` : body;
 }

@@ -1,8 +1,8 @@
 import { REGION_LABELS } from "@maritime/domain/ports/regions";
 import { STATUS_LABELS, TYPE_LABELS } from "@maritime/domain/requests/labels";
 import { MAX_SEARCH } from "@maritime/domain/requests/search";
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { type PropsWithChildren, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import type { Option } from "@/platform/controls";
 import { PortSheet } from "@/ports/components/PortSheet";
 import { usePort } from "@/ports/hooks/usePorts";
@@ -13,7 +13,7 @@ import { unreadIn } from "@/requests/inbox";
 import { optionsOf } from "@/requests/wording";
 import { Cluster } from "@/ui/Button";
 import { Chip } from "@/ui/Chip";
-import { Toolbar } from "@/ui/layout";
+import { Toolbar, useIsDesk } from "@/ui/layout";
 import { OptionSheet } from "@/ui/OptionSheet";
 import { SearchBox } from "@/ui/SearchBox";
 import { Segmented } from "@/ui/Segmented";
@@ -88,6 +88,22 @@ function PortChip({ portId }: { portId: string | undefined }) {
   );
 }
 
+/** On a phone the chips scroll sideways, since a second line of them would cost a card. */
+function ChipLine({ children }: PropsWithChildren) {
+  if (useIsDesk()) return <Cluster>{children}</Cluster>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.chipScroll}
+      contentContainerStyle={styles.chips}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 export function BoardFilters() {
   const { tab, filter } = useFilters();
   const { q, type, region, portId, status, sort } = filter;
@@ -98,7 +114,7 @@ export function BoardFilters() {
         <View style={styles.search}>
           <SearchBox
             label="Search requests"
-            placeholder="Part, maker or number"
+            placeholder="Part or maker"
             value={q}
             onChange={(text) => changeFilter({ q: Array.from(text).slice(0, MAX_SEARCH).join("") })}
           />
@@ -112,7 +128,7 @@ export function BoardFilters() {
           onChange={(value) => changeFilter({ sort: value })}
         />
       </View>
-      <Cluster>
+      <ChipLine>
         <OptionChip
           name="Type"
           label={type ? undefined : "Type"}
@@ -138,7 +154,7 @@ export function BoardFilters() {
           options={STATUSES}
           onChange={(value) => changeFilter({ status: value })}
         />
-      </Cluster>
+      </ChipLine>
     </Toolbar>
   );
 }
@@ -146,4 +162,6 @@ export function BoardFilters() {
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: 8 },
   search: { flex: 1 },
+  chipScroll: { flexGrow: 0, marginHorizontal: -16, marginVertical: -4 },
+  chips: { gap: 8, paddingHorizontal: 16, paddingVertical: 4 },
 });

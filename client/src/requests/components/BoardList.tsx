@@ -56,7 +56,7 @@ function NoCards({ state }: Pick<Pages, "state">) {
 function ListEnd({ pages: { state, loadMore } }: { pages: Pages }) {
   const { tab } = useFilters();
   const note =
-    tab !== "all" ? ALERTS_NOTE : state === "failed" && "These are saved on this device.";
+    tab !== "all" ? ALERTS_NOTE : state === "failed" && "More may appear when there is a link.";
   return (
     <View style={styles.end}>
       {note ? <Text variant="secondary">{note}</Text> : null}

@@ -34,7 +34,9 @@ function Unsent({ write, onChange }: { write: QueuedWrite<"messages"> } & Pick<P
       {!attempted && (
         <View style={styles.line}>
           {problem && <Button small kind="plain" label="Retry" onPress={retry} />}
-          <Button small kind="plain" label="Change" onPress={() => onChange(value)} />
+          {!value.chosenQuoteId && (
+            <Button small kind="plain" label="Change" onPress={() => onChange(value)} />
+          )}
           <Button
             small
             kind="plain"
@@ -52,6 +54,7 @@ export function MessageBubble(props: PropsWithChildren<Props>) {
   const { message, isOwn, onChange, onReport, children } = props;
   const { id, kind, body, sentAt, write, chosenQuoteId } = message;
   const styles = useStyles();
+  const isChoice = chosenQuoteId !== null && !write?.problem;
   const time = sentAt && format(new Date(sentAt), "HH:mm");
 
   if (kind !== "message") {
@@ -70,14 +73,10 @@ export function MessageBubble(props: PropsWithChildren<Props>) {
     <View>
       <View style={[styles.line, isOwn && styles.ownLine]}>
         <View
-          style={[
-            styles.bubble,
-            isOwn ? styles.own : styles.theirs,
-            !!chosenQuoteId && styles.choice,
-          ]}
+          style={[styles.bubble, isOwn ? styles.own : styles.theirs, isChoice && styles.choice]}
         >
           {children}
-          {chosenQuoteId ? (
+          {isChoice ? (
             <Text variant="rowTitle" tone="success">
               Quote chosen
             </Text>

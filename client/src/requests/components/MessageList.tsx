@@ -34,7 +34,8 @@ export function MessageList({ request, thread, messages, onChange, onReport }: P
   const memberId = useMemberId();
   const today = useToday(request.portId);
   const chosenId = useChosenQuoteId(request.id);
-  const standingId = standingQuote(messages)?.id;
+  // A quote that was refused supersedes nothing.
+  const standingId = standingQuote(messages.filter(({ write }) => !write?.problem))?.id;
   const [hidden, setHidden] = useState(Math.max(messages.length - MESSAGES_AT_A_TIME, 0));
   // Opening the thread reads it, so where the unread part began is noted once.
   const [firstUnreadId] = useState(
@@ -85,7 +86,8 @@ export function MessageList({ request, thread, messages, onChange, onReport }: P
       )}
       <View role="log" aria-label="Messages" style={styles.messages}>
         {shown.map((message, index) => {
-          const { id, quote, senderId } = message;
+          const { id, quote, senderId, write } = message;
+          const offer = quote && { id, quote, ...quoteFlags(quote, request, today) };
           const canChoose = thread && senderId !== memberId && id === standingId && id !== chosenId;
           return (
             <Fragment key={id}>
@@ -100,13 +102,12 @@ export function MessageList({ request, thread, messages, onChange, onReport }: P
                 </Text>
               )}
               <MessageBubble {...{ message, onChange, onReport }} isOwn={senderId === memberId}>
-                {quote && (
+                {offer && (
                   <QuoteCard
-                    quote={quote}
-                    flags={quoteFlags(quote, request, today)}
-                    superseded={id !== standingId}
+                    {...offer}
+                    superseded={id !== standingId && !write?.problem}
                     chosen={id === chosenId}
-                    onChoose={canChoose ? () => chooseQuote(request, thread, id) : undefined}
+                    onChoose={canChoose ? () => chooseQuote(request, thread, offer) : undefined}
                   />
                 )}
               </MessageBubble>

@@ -9,15 +9,14 @@ import { money } from "@/ui/format";
 import { Text } from "@/ui/Text";
 import { ChosenMark, QuoteMarks } from "./marks";
 
-interface Props {
+interface Props extends QuoteFlags {
   quote: Quote;
-  flags: QuoteFlags;
   superseded: boolean;
   chosen: boolean;
   onChoose?: () => void;
 }
 
-export function QuoteCard({ quote, flags, superseded, chosen, onChoose }: Props) {
+export function QuoteCard({ quote, late, expired, superseded, chosen, onChoose }: Props) {
   const { price, currency, deliveryDate, deliveryIncluded, condition, validUntil } = quote;
   const terms = [
     deliveryDate && `Delivers ${formatDate(deliveryDate)}`,
@@ -29,7 +28,7 @@ export function QuoteCard({ quote, flags, superseded, chosen, onChoose }: Props)
     <View role="group" aria-label="Quote" style={styles.card}>
       <Cluster>
         <Text variant="label">Quote</Text>
-        {superseded ? <Badge label="Superseded" /> : <QuoteMarks {...flags} />}
+        {superseded ? <Badge label="Superseded" /> : <QuoteMarks {...{ late, expired }} />}
         {chosen && <ChosenMark />}
       </Cluster>
       <Text

@@ -19,7 +19,7 @@ import { counted, fixed } from "@/ui/format";
 import { ScrollBody } from "@/ui/layout";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
-import { ChosenMark, QuoteMarks } from "./marks";
+import { ChosenMark, EarlierChoice, QuoteMarks } from "./marks";
 import { QuoteTable } from "./QuoteTable";
 
 export function QuoteComparison({ request }: { request: ShownRequest }) {
@@ -28,8 +28,8 @@ export function QuoteComparison({ request }: { request: ShownRequest }) {
   const offers = useThreads(request.id).flatMap((thread) => {
     const message = standingQuote(thread.messages);
     if (!message) return [];
-    const { id, quote } = message;
-    return [{ key: thread.id, id, quote, thread, ...quoteFlags(quote, request, today) }];
+    const { id, quote, body } = message;
+    return [{ key: thread.id, id, quote, body, thread, ...quoteFlags(quote, request, today) }];
   });
   const lowest = lowestPrice(offers.map(({ quote }) => quote));
   const deadline = deliveryDeadline(request);
@@ -69,13 +69,14 @@ export function QuoteComparison({ request }: { request: ShownRequest }) {
               </>
             )}
             rows={{
-              Price: ({ quote }) => (
+              Price: ({ quote, thread }) => (
                 <>
                   <Text variant="button" selectable>
                     <Text variant="label">{quote.currency} </Text>
                     {fixed(quote.price, 2)}
                   </Text>
                   {quote.price === lowest && <Badge label="Cheapest" status="success" />}
+                  <EarlierChoice messages={thread.messages} chosenId={chosenId} />
                 </>
               ),
               "Delivery date": ({ quote, late }) => (
@@ -98,10 +99,13 @@ export function QuoteComparison({ request }: { request: ShownRequest }) {
                   <QuoteMarks late={false} expired={expired} />
                 </>
               ),
+              ...(offers.some(({ body }) => body) && {
+                Note: ({ body }) => <Text numberOfLines={6}>{body || NO_VALUE}</Text>,
+              }),
             }}
-            actions={({ id, thread }) => (
+            actions={({ thread, ...offer }) => (
               <>
-                {id === chosenId ? (
+                {offer.id === chosenId ? (
                   <ChosenMark />
                 ) : (
                   <Button
@@ -109,7 +113,7 @@ export function QuoteComparison({ request }: { request: ShownRequest }) {
                     kind={chosenId ? "secondary" : "primary"}
                     label="Choose"
                     accessibleName={`Choose the quote from ${thread.otherName}`}
-                    onPress={() => chooseQuote(request, thread, id)}
+                    onPress={() => chooseQuote(request, thread, offer)}
                   />
                 )}
                 <Button

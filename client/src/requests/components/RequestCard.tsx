@@ -6,7 +6,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePort } from "@/ports/hooks/usePorts";
 import { useToday } from "@/requests/hooks/useToday";
-import type { ShownRequest } from "@/requests/shown";
+import { isUnposted, type ShownRequest } from "@/requests/shown";
 import { placeOf } from "@/requests/wording";
 import type { QueuedWrite } from "@/sync/hooks/useOutbox";
 import { EMBLEMS } from "@/ui/emblems";
@@ -30,7 +30,7 @@ interface Props {
 
 function Age({ postedAt }: { postedAt: string }) {
   const now = useNow();
-  return <Text variant="secondary">{postedAt && ago(postedAt, now)}</Text>;
+  return <Text variant="secondary">{ago(postedAt, now)}</Text>;
 }
 
 export const RequestCard = memo(function RequestCard(props: Props) {
@@ -48,12 +48,6 @@ export const RequestCard = memo(function RequestCard(props: Props) {
       title={title}
       subtitle={about.filter(Boolean).join(" · ")}
       emblem={{ ...EMBLEMS.requests, icon: TYPE_ICONS[type] }}
-      mark={
-        <View style={styles.corner}>
-          <Age postedAt={request.createdAt} />
-          <UnreadMark count={unread} />
-        </View>
-      }
       selected={selected}
       onPress={() => onOpen(`/requests/${id}`)}
     >
@@ -68,11 +62,18 @@ export const RequestCard = memo(function RequestCard(props: Props) {
           )}
         </Text>
       ) : null}
-      <View style={styles.marks}>
-        <StatusMarks request={request} />
-        {write && <WriteMark write={write} />}
-        {responderCount > 0 && (
-          <Text variant="secondary">{counted(responderCount, "responder")}</Text>
+      <View style={styles.foot}>
+        <View style={styles.marks}>
+          <StatusMarks request={request} />
+          {write && <WriteMark write={write} />}
+          {responderCount > 0 && (
+            <Text variant="secondary">{counted(responderCount, "responder")}</Text>
+          )}
+        </View>
+        {!isUnposted(request) && (
+          <View style={styles.corner}>
+            {unread > 0 ? <UnreadMark count={unread} /> : <Age postedAt={request.createdAt} />}
+          </View>
         )}
       </View>
     </Row>
@@ -80,12 +81,8 @@ export const RequestCard = memo(function RequestCard(props: Props) {
 });
 
 const styles = StyleSheet.create({
-  marks: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 6, marginTop: 4 },
-  // Wide enough for any age, so that the words beside it never wrap anew as time passes.
-  corner: {
-    minWidth: 72,
-    alignSelf: "stretch",
-    alignItems: "flex-end",
-    justifyContent: "space-between",
-  },
+  foot: { flexDirection: "row", alignItems: "flex-end", gap: 6, marginTop: 4 },
+  marks: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 6 },
+  // Wide enough for any age, so that the marks beside it never wrap anew as time passes.
+  corner: { minWidth: 72, alignItems: "flex-end" },
 });

@@ -4,11 +4,12 @@ import { CONTACT_LABELS, LOCATION_LABELS } from "@maritime/domain/requests/label
 import type { RequestPost } from "@maritime/domain/requests/request";
 import { formatDate, formatWallClock } from "@maritime/domain/time/wallClock";
 import { offsetLabel } from "@maritime/domain/time/zone";
+import { router } from "expo-router";
 import { usePort } from "@/ports/hooks/usePorts";
 import { useToday } from "@/requests/hooks/useToday";
 import { placeOf } from "@/requests/wording";
 import { plain } from "@/ui/format";
-import { ValueRow } from "@/ui/Row";
+import { Row, ValueRow } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 
 type Fact = [label: string, value: string | null | undefined];
@@ -33,16 +34,25 @@ export function RequestFacts({ request, isMine }: { request: RequestPost; isMine
   const port = usePort(portId);
   const today = useToday(portId);
   const due = neededBy && request.status === "open" ? dueIn(neededBy, today) : null;
+  const region = REGION_LABELS[request.region];
   const call = eta ?? etd;
   const zone = call && port ? ` (${offsetLabel(call, port.tz)})` : "";
 
   return (
     <>
       <Section title="Where and when" footer={call ? `Times are port time${zone}.` : undefined}>
+        {port && (
+          <Row
+            chevron
+            title={placeOf(request, port)}
+            subtitle={`${region} · Weather and congestion`}
+            onPress={() => router.push(`/ports/${port.id}`)}
+          />
+        )}
         <FactRows
           facts={[
-            ["Port", portId && placeOf(request, port)],
-            ["Region", REGION_LABELS[request.region]],
+            ["Port", port ? null : portId],
+            ["Region", port ? null : region],
             ["Ship will be", serviceLocation && LOCATION_LABELS[serviceLocation]],
           ]}
         />

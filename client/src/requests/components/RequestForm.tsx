@@ -31,6 +31,8 @@ function RequestForm({ title, saveLabel, ...options }: FormProps) {
       // Fields that the form no longer shows keep their text until now, and are not posted.
       const post = {
         ...typed,
+        // Typing kept from before the request was closed must not open it again.
+        status: options.initial.status ?? typed.status,
         contactValue: typed.contactMethod === "inApp" ? null : typed.contactValue,
         serviceLocation: typed.type === "service" ? typed.serviceLocation : null,
       };

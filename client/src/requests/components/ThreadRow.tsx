@@ -8,7 +8,7 @@ import { nameWithCompany, previewOf, timeOf } from "@/requests/wording";
 import { money } from "@/ui/format";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { ChosenMark, QuoteMarks, UnreadMark, WriteMark } from "./marks";
+import { ChosenMark, EarlierChoice, QuoteMarks, UnreadMark, WriteMark } from "./marks";
 
 /** A thread in a list: who it is with, its last words, and the quote that stands. */
 export function ThreadRow({
@@ -24,7 +24,8 @@ export function ThreadRow({
   const chosenId = useChosenQuoteId(request.id);
   const last = messages.at(-1);
   if (!last) return null;
-  const quote = standingQuote(messages)?.quote;
+  const standing = standingQuote(messages);
+  const quote = standing?.quote;
   const write = messages.find((message) => message.write)?.write;
   const name = thread
     ? nameWithCompany(thread.otherName, thread.otherCompany)
@@ -45,10 +46,11 @@ export function ThreadRow({
         <View style={styles.marks}>
           {quote && <Text variant="rowTitle">{money(quote.price, quote.currency)}</Text>}
           {quote && <QuoteMarks {...quoteFlags(quote, request, today)} />}
-          {messages.some(({ id }) => id === chosenId) && <ChosenMark />}
+          {standing?.id === chosenId && <ChosenMark />}
           {write && <WriteMark write={write} />}
         </View>
       )}
+      <EarlierChoice {...{ messages, chosenId }} />
     </Row>
   );
 }

@@ -1,10 +1,12 @@
 import { STATUS_LABELS } from "@maritime/domain/requests/labels";
-import type { QuoteFlags } from "@maritime/domain/requests/quotes";
+import type { MessagePost } from "@maritime/domain/requests/message";
+import { type QuoteFlags, standingQuote } from "@maritime/domain/requests/quotes";
 import type { RequestPost } from "@maritime/domain/requests/request";
 import { useUnreadCount } from "@/requests/hooks/useBoard";
 import type { QueuedWrite } from "@/sync/hooks/useOutbox";
 import { Badge } from "@/ui/Badge";
-import { plain } from "@/ui/format";
+import { money, plain } from "@/ui/format";
+import { Text } from "@/ui/Text";
 
 const STATUS_LOOKS = {
   open: { status: "success" },
@@ -50,4 +52,19 @@ export function QuoteMarks({ late, expired }: QuoteFlags) {
 
 export function ChosenMark() {
   return <Badge label="Chosen" status="success" icon="check" />;
+}
+
+/** A supplier can quote again after being chosen, and the new price must not pass for the chosen one. */
+export function EarlierChoice(props: {
+  messages: readonly MessagePost[];
+  chosenId: string | null;
+}) {
+  const { messages, chosenId } = props;
+  const chosen = messages.find(({ id }) => id === chosenId)?.quote;
+  if (!chosen || standingQuote(messages)?.id === chosenId) return null;
+  return (
+    <Text variant="secondary" tone="warning">
+      Changed since {money(chosen.price, chosen.currency)} was chosen
+    </Text>
+  );
 }

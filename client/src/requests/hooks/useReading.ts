@@ -6,6 +6,9 @@ import type { InboxThread } from "@/requests/inbox";
 import { toast } from "@/ui/Toast";
 import { readBoard, withBoard } from "./useBoard";
 
+/** A whole title would make the alert cover the thread list that it is about. */
+const TITLE_IN_ALERT = 28;
+
 let threadInView: string | null = null;
 
 /** Marks a thread as read for as long as it is in front of the member. */
@@ -33,7 +36,8 @@ export function useReading(id: string, thread: InboxThread | undefined): void {
 export function alertTo(message: BoardMessage, memberId: string): void {
   const { requestId, responderId, senderId, kind, quote } = message;
   if (senderId === memberId || threadInView === threadId(requestId, responderId)) return;
-  const title = readBoard().requests.get(requestId)?.title;
-  const what = kind === "notice" ? "News" : quote ? "New quote" : "New message";
+  const letters = Array.from(readBoard().requests.get(requestId)?.title ?? "");
+  const title = letters.slice(0, TITLE_IN_ALERT).join("") + (letters[TITLE_IN_ALERT] ? "…" : "");
+  const what = kind === "notice" ? "Update" : quote ? "New quote" : "New message";
   toast(title ? `${what} on “${title}”` : what);
 }
