@@ -92,7 +92,7 @@ const useStyles = themed((theme) => ({
   secondary: { backgroundColor: theme.accentSoft },
   plain: { paddingHorizontal: 8 },
   danger: { backgroundColor: theme.surface },
-  label: { flexShrink: 1, textAlign: "center" },
+  label: { flexShrink: 1, minWidth: 0, textAlign: "center" },
   smallLabel: { fontSize: 15 },
   iconButton: { width: 44, height: 44, alignItems: "center", justifyContent: "center" },
   cluster: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8 },

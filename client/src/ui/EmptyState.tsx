@@ -25,5 +25,5 @@ export function Loading({ label = "Loading" }: { label?: string }) {
 
 const styles = StyleSheet.create({
   centre: { flexGrow: 1, alignItems: "center", justifyContent: "center", padding: 32, gap: 12 },
-  message: { textAlign: "center", maxWidth: 360 },
+  message: { textAlign: "center", width: "100%", maxWidth: 360 },
 });

@@ -132,5 +132,5 @@ const useStyles = themed((theme) => ({
   },
   valueLine: { flexDirection: "row", flexWrap: "wrap", columnGap: 12 },
   shrinks: { flexShrink: 1 },
-  value: { flexGrow: 1, flexShrink: 1, textAlign: "right" },
+  value: { flexGrow: 1, flexShrink: 1, minWidth: 0, textAlign: "right" },
 }));
