@@ -251,4 +251,9 @@ test("a member reports, blocks and unblocks, and the operator removes a post", a
   await card(page, "Cheap watches").click();
   await site.admin("remove-post", request.id);
   await expect(shown(page, "This request is not on the board any more.")).toBeVisible();
+
+  const fault = { status: 500, json: { code: "INTERNAL", message: "Something went wrong." } };
+  await device.context.route(/\/api\/requests\/unseen$/, (route) => route.fulfill(fault));
+  await page.goto("/requests/unseen");
+  await expect(shown(page, "This request is not saved on this device.")).toBeVisible();
 });

@@ -30,7 +30,7 @@ export function UnsentNotice({ request }: { request: ShownRequest }) {
   return (
     <Notice action={write.attempted ? undefined : action}>
       Waiting to send. {isUnposted(request) ? "It" : "Your change"} goes on the board as soon as
-      there is a link.
+      there is a link{write.attempted && " and the server's hourly limit allows"}.
     </Notice>
   );
 }

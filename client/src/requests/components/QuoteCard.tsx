@@ -46,6 +46,6 @@ export function QuoteCard({ quote, late, expired, superseded, chosen, onChoose }
 }
 
 const styles = StyleSheet.create({
-  card: { minWidth: 200, gap: 4, paddingVertical: 4 },
+  card: { minWidth: 160, gap: 4, paddingVertical: 4 },
   struck: { textDecorationLine: "line-through" },
 });

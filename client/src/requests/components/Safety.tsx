@@ -13,8 +13,18 @@ import { ScrollBody } from "@/ui/layout";
 import { Row } from "@/ui/Row";
 import { Screen } from "@/ui/Screen";
 import { Section } from "@/ui/Section";
+import { Text } from "@/ui/Text";
 
 const SUPPORT_KEY = "board:support";
+
+const RULES = {
+  "Requests are public, threads are private":
+    "Every member can read a request. A thread, with its quotes, is for the author and one responder.",
+  [ALERTS_NOTE.slice(0, -1)]:
+    "There are no push notifications, since those need a hosted service. Unread counts wait for you on Home.",
+  "Members are not vetted":
+    "Check a supplier, and any bank details, before you order. Report anything that looks wrong.",
+};
 
 /** The operator's address, as last heard if there is no link now. */
 function useSupportEmail(): string | null {
@@ -42,18 +52,11 @@ export function Safety() {
     <Screen title="Safety and support">
       <ScrollBody>
         <Section title="How the board works">
-          <Row
-            title="Requests are public, threads are private"
-            subtitle="Every member can read a request. A thread, with its quotes, is for the author and one responder."
-          />
-          <Row
-            title={ALERTS_NOTE.slice(0, -1)}
-            subtitle="There are no push notifications, since those need a hosted service. Unread counts wait for you on Home."
-          />
-          <Row
-            title="Members are not vetted"
-            subtitle="Check a supplier, and any bank details, before you order. Report anything that looks wrong."
-          />
+          {Object.entries(RULES).map(([title, words]) => (
+            <Row key={title} title={title}>
+              <Text variant="secondary">{words}</Text>
+            </Row>
+          ))}
         </Section>
         <Section title="Blocked members">
           {blocked.map(({ id, name, company }) => (

@@ -1,3 +1,4 @@
+import { isAxiosError } from "axios";
 import { useEffect, useMemo, useState } from "react";
 import type { InboxThread } from "@/requests/inbox";
 import {
@@ -31,6 +32,11 @@ export function useRequests(): ReadonlyMap<string, ShownRequest> {
 
 export type Absence = "loading" | "gone" | "offline";
 
+/** A server in trouble refuses too, and that says nothing about the request. */
+function isGone(error: unknown): boolean {
+  return isAxiosError(error) && !!refusalIn(error) && [404, 422].includes(error.status ?? 0);
+}
+
 /** One request, fetched if the device does not hold it; otherwise why it cannot be shown. */
 export function useRequest(id: string): ShownRequest | Absence {
   const request = useRequests().get(id);
@@ -42,7 +48,7 @@ export function useRequest(id: string): ShownRequest | Absence {
   useEffect(() => {
     if (!isMissing) return;
     withBoard((board) => board.take(async (api) => [await api.fetchRequest(id)])).catch(
-      (error: unknown) => setAbsence(refusalIn(error) ? "gone" : "offline"),
+      (error: unknown) => setAbsence(isGone(error) ? "gone" : "offline"),
     );
   }, [id, isMissing, connected, generation]);
 
