@@ -242,3 +242,17 @@ describe("an account", () => {
     expect([tab.device.rows("cy"), tab.sync.status.earlierAccounts]).toEqual([[], []]);
   });
 });
+
+it("lists the same records when they change while being parsed ahead", async () => {
+  const tab = await scene.world.addDevice("ann");
+  for (const id of ["a", "b", "c"]) await finish(tab.save("agents", agent(id)));
+  const agents = tab.engine.views.of("agents");
+  const steps = tab.engine.views.parseAhead();
+  steps.next();
+  await finish(tab.remove("agents", "a"));
+  await finish(tab.save("agents", { ...agent("b"), name: "Renamed" }));
+  Array.from(steps);
+  expect(ids(agents.list()).sort()).toEqual(["b", "c"]);
+  expect(agents.one("b")?.name).toBe("Renamed");
+  expect(agents.unreadableCount()).toBe(0);
+});

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { useDeferredValue } from "react";
 import { useFilters } from "@/requests/hooks/useFilters";
 import { useLinkLabel } from "@/requests/hooks/useLinkLabel";
 import { IconButton } from "@/ui/Button";
@@ -10,6 +11,8 @@ import { BoardList } from "./BoardList";
 export function Board() {
   const open = useOpenFromList();
   const { tab, filter } = useFilters();
+  // Cards are the costliest rows in the app, so the title and filters answer the tap first.
+  const cardsAreDue = useDeferredValue(true, false);
   return (
     <Screen
       kind="tool"
@@ -28,7 +31,7 @@ export function Board() {
     >
       <BoardFilters />
       {/* Another filter is another list, which starts at its top. */}
-      <BoardList key={JSON.stringify([tab, filter])} />
+      {cardsAreDue && <BoardList key={JSON.stringify([tab, filter])} />}
     </Screen>
   );
 }
