@@ -62,7 +62,8 @@ export function useEditor<Value, Base = never>(options: EditorOptions<Value, Bas
   const keep = useDraft<{ values: Values; base?: Base }>(draftKey, (draft) => {
     if (sameTyping(draft.values, opened.stored)) return keep(null);
     opened.base = draft.base;
-    form.reset(draft.values, { keepDefaultValues: true });
+    // As the defaults too: a field that is drawn just after a reset reads those.
+    form.reset(draft.values);
     noteChange();
     setRestored(true);
   });
