@@ -62,8 +62,7 @@ export function useEditor<Value, Base = never>(options: EditorOptions<Value, Bas
   const keep = useDraft<{ values: Values; base?: Base }>(draftKey, (draft) => {
     if (sameTyping(draft.values, opened.stored)) return keep(null);
     opened.base = draft.base;
-    // As the defaults too: a field that is drawn just after a reset reads those.
-    form.reset(draft.values);
+    form.reset(draft.values, { keepDefaultValues: true });
     noteChange();
     setRestored(true);
   });

@@ -52,6 +52,8 @@ const useStyles = themed((theme) => ({
   tile: {
     flexGrow: 1,
     flexBasis: "40%",
+    // One across where two would cut a figure off.
+    minWidth: 140,
     padding: 12,
     gap: 2,
     borderRadius: 12,

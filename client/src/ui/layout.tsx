@@ -1,6 +1,7 @@
 import {
   createContext,
-  useDeferredValue,
+  useEffect,
+  useState,
   useRef,
   type PropsWithChildren,
   type ReactNode,
@@ -44,7 +45,17 @@ export function ScrollBody({
 
 /** The part of a long screen that starts out of sight. It is drawn just after the top has shown. */
 export function BelowTheFold({ children }: PropsWithChildren) {
-  return useDeferredValue(true, false) ? children : null;
+  const [due, setDue] = useState(false);
+  // Not a deferred render: one that is interrupted can leave a field showing a value that has changed.
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setDue(true))));
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, []);
+  return due ? children : null;
 }
 
 interface CalculatorProps {
