@@ -13,6 +13,7 @@ it("prices a voyage on a chosen vessel and saves it with no link", async () => {
   press(/^Vessel:/);
   press(/Test Supramax/);
   await screen.findByDisplayValue("12.5");
+  await screen.findByLabelText("Cargo quantity");
 
   const typed = {
     "Laden distance": "10000",
