@@ -10,7 +10,7 @@ interface Report {
   numPassedTests?: number;
   numFailedTests?: number;
   numPendingTests?: number;
-  stats?: { expected: number; unexpected: number; skipped: number };
+  stats?: { expected: number; flaky: number; unexpected: number; skipped: number };
 }
 
 const folder = mkdtempSync(join(tmpdir(), "maritime-tests-"));
@@ -25,7 +25,8 @@ function runSuite(name: string, command: string, cwd = "."): void {
   if (spawnSync(command, { cwd, env, shell: true, stdio: "inherit" }).status !== 0)
     faults.push(name);
   const report: Report = existsSync(reportFile) ? JSON.parse(readFileSync(reportFile, "utf8")) : {};
-  total.passed += report.numPassedTests ?? report.stats?.expected ?? 0;
+  total.passed +=
+    report.numPassedTests ?? (report.stats ? report.stats.expected + report.stats.flaky : 0);
   total.failed += report.numFailedTests ?? report.stats?.unexpected ?? 0;
   total.skipped += report.numPendingTests ?? report.stats?.skipped ?? 0;
 }
